@@ -1,0 +1,2 @@
+export * from './calculation';
+export * from './formatWorking';

@@ -1,0 +1,4 @@
+export * from './angles';
+export * from './contour';
+export * from './measure';
+export * from './shapes';

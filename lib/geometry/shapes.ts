@@ -1,0 +1,55 @@
+import {
+  type Contour,
+  getCyclicItem,
+  getDirectionRad,
+  getPolarPoint,
+  measureDistanceMm,
+  type Point,
+  TOLERANCE_MM,
+  type Vertex,
+} from './contour';
+
+export const ORIGIN: Point = { xMm: 0, yMm: 0 };
+
+export type Corner = Point & { radiusMm: number };
+
+function roundCorner(previous: Point, corner: Corner, next: Point): Vertex[] {
+  if (corner.radiusMm === 0) return [{ xMm: corner.xMm, yMm: corner.yMm, bulge: 0 }];
+  const incomingRad = getDirectionRad(previous, corner);
+  const outgoingRad = getDirectionRad(corner, next);
+  const turnRad = Math.atan2(Math.sin(outgoingRad - incomingRad), Math.cos(outgoingRad - incomingRad));
+  const tangentMm = corner.radiusMm * Math.tan(Math.abs(turnRad) / 2);
+  return [
+    { ...getPolarPoint(corner, -tangentMm, incomingRad), bulge: Math.tan(turnRad / 4) },
+    { ...getPolarPoint(corner, tangentMm, outgoingRad), bulge: 0 },
+  ];
+}
+
+/** Rounds the corners of a polygon with tangent arcs. */
+export function roundCorners(corners: Corner[]): Contour {
+  const vertices = corners.flatMap((corner, index) =>
+    roundCorner(getCyclicItem(corners, index - 1), corner, getCyclicItem(corners, index + 1)),
+  );
+  // Two arcs that meet would leave a zero-length line between them.
+  return vertices.filter(
+    (vertex, index) => measureDistanceMm(vertex, getCyclicItem(vertices, index + 1)) > TOLERANCE_MM,
+  );
+}
+
+export function createRectangle(widthMm: number, heightMm: number, radiusMm = 0, center: Point = ORIGIN): Contour {
+  const [leftMm, rightMm] = [center.xMm - widthMm / 2, center.xMm + widthMm / 2];
+  const [bottomMm, topMm] = [center.yMm - heightMm / 2, center.yMm + heightMm / 2];
+  return roundCorners([
+    { xMm: leftMm, yMm: bottomMm, radiusMm },
+    { xMm: rightMm, yMm: bottomMm, radiusMm },
+    { xMm: rightMm, yMm: topMm, radiusMm },
+    { xMm: leftMm, yMm: topMm, radiusMm },
+  ]);
+}
+
+export function createCircle(diameterMm: number, center: Point = ORIGIN): Contour {
+  return [
+    { xMm: center.xMm + diameterMm / 2, yMm: center.yMm, bulge: 1 },
+    { xMm: center.xMm - diameterMm / 2, yMm: center.yMm, bulge: 1 },
+  ];
+}

@@ -1,0 +1,4 @@
+export * from './formatter';
+export * from './imperial';
+export * from './parse';
+export * from './units';
