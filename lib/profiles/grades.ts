@@ -1,0 +1,86 @@
+import gradeTable from './catalogue/grades.json';
+import type { Family, Sizing } from './families';
+import type { Profile } from './profile';
+
+export { REFERENCE_DENSITY_KG_M3 } from './sectionProperties';
+
+export type Material = 'carbon' | 'weathering' | 'stainless' | 'aluminium';
+export type Grade = {
+  code: string;
+  aliases: string[];
+  material: Material;
+  sizing: Sizing;
+  standard: string;
+  densityKgM3: number;
+};
+/** `isAssumed`: the text was short or empty, so the user must be shown the grade that was chosen. */
+export type GradeReading = { gradeCode: string; isAssumed: boolean };
+
+export const GRADES = gradeTable as Grade[];
+
+const US_DEFAULT_GRADES: Partial<Record<Family, string>> = {
+  W: 'A992',
+  WT: 'A992',
+  HP: 'A572-50',
+  HSS: 'A500-C',
+  HSS_ROUND: 'A500-C',
+  GAUGE: 'A500-B',
+  PIPE: 'A53-B',
+};
+
+/** Names that leave the quality open, and the grade that each takes. */
+const SHORT_NAMES = new Map<string, { open: string; hollow?: string }>([
+  ['S235', { open: 'S235JR', hollow: 'S235JRH' }],
+  ['S275', { open: 'S275JR', hollow: 'S275J0H' }],
+  ['S355', { open: 'S355J2', hollow: 'S355J2H' }],
+  ['304', { open: '1.4301' }],
+  ['316', { open: '1.4401' }],
+  ['316L', { open: '1.4404' }],
+  ['A500', { open: 'A500-C' }],
+  ['A572', { open: 'A572-50' }],
+  ['A53', { open: 'A53-B' }],
+]);
+
+function normalizeGradeName(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '')
+    .replace(/^(ASTM|AISI|RVS|INOX)|GRADE|GR/g, '');
+}
+
+const gradesByCode = new Map(GRADES.map((grade) => [grade.code, grade]));
+const codesByName = new Map(
+  GRADES.flatMap(({ code, aliases }) => [code, ...aliases].map((name) => [normalizeGradeName(name), code] as const)),
+);
+
+export function findGrade(code: string): Grade | undefined {
+  return gradesByCode.get(code);
+}
+
+/** For codes that were validated before they were stored. */
+export function getGrade(code: string): Grade {
+  const grade = findGrade(code);
+  if (!grade) throw new Error(`Unknown grade code "${code}"`);
+  return grade;
+}
+
+function isHollow(profile: Profile): boolean {
+  return profile.section.shape.endsWith('Tube');
+}
+
+export function getDefaultGradeCode(profile: Profile): string {
+  if (profile.sizing === 'US') return US_DEFAULT_GRADES[profile.family] ?? 'A36';
+  if (profile.process === 'hotFinished') return 'S355J2H';
+  return isHollow(profile) ? 'S235JRH' : 'S235JR';
+}
+
+/** Reads a typed grade for `profile`. Returns undefined for a grade that is not in the catalogue. */
+export function readGrade(text: string, profile: Profile): GradeReading | undefined {
+  if (text.trim() === '') return { gradeCode: getDefaultGradeCode(profile), isAssumed: true };
+  const name = normalizeGradeName(text);
+  const gradeCode = codesByName.get(name);
+  if (gradeCode) return { gradeCode, isAssumed: false };
+  const short = SHORT_NAMES.get(name);
+  if (!short) return undefined;
+  return { gradeCode: isHollow(profile) ? (short.hollow ?? short.open) : short.open, isAssumed: true };
+}

@@ -1,0 +1,10 @@
+export * from './bookmarks';
+export * from './catalogue';
+export * from './families';
+export * from './grades';
+export * from './names/formatName';
+export * from './outline';
+export type * from './profile';
+export * from './search';
+export * from './sectionDrawing';
+export * from './sectionDimensions';

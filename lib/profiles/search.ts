@@ -1,0 +1,73 @@
+import { type Family, FAMILY_INFO, type Sizing } from './families';
+import { MATCH_RANKS, type Matches, matchName } from './names/matchName';
+import { type NameQuery, parseName } from './names/parseName';
+import type { Profile } from './profile';
+
+export { MAX_NAME_LENGTH } from './names/parseName';
+
+/** Preferences: a name that clearly means another sizing or family wins over both. */
+export type ProfileFilter = { sizing?: Sizing; family?: Family };
+
+export type ProfileReading =
+  { status: 'found'; profile: Profile } | { status: 'ambiguous' | 'unknown'; candidates: Profile[] };
+
+const MAX_CANDIDATE_COUNT = 8;
+
+function listCompleteMatches(matches: Matches): Profile[] {
+  return matches.exact.length > 0 ? [...new Set(matches.exact)] : matches.custom;
+}
+
+function isEmpty(matches: Matches): boolean {
+  return MATCH_RANKS.every((rank) => matches[rank].length === 0);
+}
+
+/** Matches each sizing by itself, since "5" is 5 mm in one and 5 in in the other. The better sizing comes first. */
+function matchSizings(text: string, query: NameQuery, families: Family[], defaultSizing: Sizing): [Matches, Matches] {
+  const sizing = query.sizing ?? defaultSizing;
+  const preferred = matchName(
+    query,
+    families.filter((family) => FAMILY_INFO[family].sizing === sizing),
+  );
+  const other = matchName(
+    query,
+    families.filter((family) => FAMILY_INFO[family].sizing !== sizing),
+  );
+  const isClearName = query.hasFamilyWord || query.numbers.length > 1;
+  const isOtherBetter =
+    isEmpty(preferred) ||
+    other.exact.some((profile) => profile.designation === text.trim()) ||
+    (isClearName && other.exact.length > 0 && preferred.partial.length + listCompleteMatches(preferred).length === 0);
+  return isOtherBetter ? [other, preferred] : [preferred, other];
+}
+
+function listByRank(matches: Matches): Profile[] {
+  return [...new Set(MATCH_RANKS.flatMap((rank) => matches[rank]))];
+}
+
+/** Finds profiles by name or dimension, best first. An empty query lists all that the filter allows. */
+export function searchProfiles(text: string, filter: ProfileFilter = {}): Profile[] {
+  const query = parseName(text);
+  if (query.hasUnknownWord && !query.hasFamilyWord && query.numbers.length === 0) return [];
+  const families = filter.family && query.families.includes(filter.family) ? [filter.family] : query.families;
+  const [best, other] = matchSizings(text, query, families, filter.sizing ?? 'EN');
+  return filter.sizing ? listByRank(best) : [...listByRank(best), ...listByRank({ ...other, custom: [] })];
+}
+
+/** Reads a name that must mean exactly one profile, as in a cut list. It never substitutes a nearby size. */
+export function readProfileName(text: string, defaultSizing: Sizing = 'EN'): ProfileReading {
+  const query = parseName(text);
+  if (query.numbers.length === 0) return { status: 'unknown', candidates: [] };
+  const [matches] = matchSizings(text, query, query.families, defaultSizing);
+  const complete = listCompleteMatches(matches);
+  const [profile] = complete;
+  // "tube 60x20" is more likely a 60x20 tube without its wall than a round tube with a 20 mm wall.
+  const isIncomplete = matches.exact.length === 0 && matches.partial.length > 0;
+  if (!profile || query.hasUnknownWord || isIncomplete) {
+    return { status: 'unknown', candidates: listByRank(matches).slice(0, MAX_CANDIDATE_COUNT) };
+  }
+  // Cold-formed and hot-finished share a designation; cold-formed comes first and is the default.
+  const isUnique = query.hasFamilyWord && complete.every(({ designation }) => designation === profile.designation);
+  return isUnique
+    ? { status: 'found', profile }
+    : { status: 'ambiguous', candidates: complete.slice(0, MAX_CANDIDATE_COUNT) };
+}
