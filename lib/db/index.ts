@@ -1,0 +1,4 @@
+export type * from './connection';
+export * from './openDatabase';
+export type * from './schema';
+export * from './store';

@@ -1,0 +1,2 @@
+export * from './formMemory';
+export * from './settings';

@@ -1,0 +1,14 @@
+import { randomUUID } from 'node:crypto';
+import type { Services } from '@/lib/services';
+import { createTestStorage, TEST_TIME_MS } from '../database';
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    database: createTestStorage(),
+    getTimeMs: () => TEST_TIME_MS,
+    createId: randomUUID,
+    deviceLocale: { languageCodes: ['en'], regionCode: 'NL' },
+    appVersion: '1.2.3',
+    ...overrides,
+  };
+}
