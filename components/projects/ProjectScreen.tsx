@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '@/contexts/SettingsContext';
+import { useSheet } from '@/hooks/useSheet';
+import type { Line, ProjectContents } from '@/lib/projects';
+import { Button, EmptyState, IconButton, ListHeading, Screen, SPACE, Text, VirtualList } from '../ui';
+import { EditLineSheet } from './EditLineSheet';
+import { LineRow } from './LineRow';
+import { ProjectActions } from './ProjectActions';
+import { ProjectSheet } from './ProjectSheet';
+import { TotalsReadout } from './TotalsReadout';
+import { useProjectMenu } from './useProjectMenu';
+
+export function ProjectScreen({ contents }: { contents: ProjectContents }): ReactElement {
+  const { project, lines } = contents;
+  const { translate } = useLocale();
+  const detailsSheet = useSheet();
+  const lineSheet = useSheet<Line>();
+  const openMenu = useProjectMenu(contents, detailsSheet.open);
+  return (
+    <Screen
+      layout="fill"
+      title={project.name}
+      actions={<IconButton icon={EllipsisVertical} label={translate('projects.menu')} onPress={openMenu} />}
+      pinned={<TotalsReadout contents={contents} />}
+      footer={
+        <Button
+          variant="primary"
+          icon={Plus}
+          label={translate('projects.addLine')}
+          onPress={() => router.navigate(`/project/${project.id}/add`)}
+        />
+      }
+    >
+      <VirtualList
+        testID="line-list"
+        data={lines}
+        keyExtractor={(line) => line.id}
+        renderItem={({ item }) => <LineRow line={item} onSelect={lineSheet.open} />}
+        ListHeaderComponent={
+          <>
+            <ProjectActions contents={contents} />
+            {project.notes ? (
+              <Text color="textMuted" style={styles.notes}>
+                {project.notes}
+              </Text>
+            ) : null}
+            {lines.length > 0 ? <ListHeading>{translate('projects.cutList')}</ListHeading> : null}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={ListPlus}
+            title={translate('projects.noLinesTitle')}
+            message={translate('projects.noLinesMessage')}
+          />
+        }
+      />
+      <ProjectSheet
+        key={`details ${detailsSheet.openCount}`}
+        project={project}
+        isOpen={detailsSheet.isOpen}
+        onClose={detailsSheet.close}
+      />
+      {lineSheet.subject ? (
+        <EditLineSheet
+          key={lineSheet.openCount}
+          line={lineSheet.subject}
+          isOpen={lineSheet.isOpen}
+          onClose={lineSheet.close}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md } });

@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, SPACE, Text } from '@/components/ui';
+import { DataControls } from './DataControls';
+
+/** A strip above the app. It takes its own space, so it covers none of the app's controls. */
+export function DevPanel(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View testID="dev-panel" style={[styles.panel, { paddingTop: insets.top }]}>
+      <Pressable role="button" aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.toggle}>
+        <Text variant="caption">Dev panel</Text>
+      </Pressable>
+      {isOpen ? (
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.controls}>
+          <DataControls />
+        </ScrollView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panel: { backgroundColor: colors.pressed },
+  toggle: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  scroller: { maxHeight: 300 },
+  controls: { padding: SPACE.md, gap: SPACE.md },
+}));

@@ -1,0 +1,57 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useLocale } from '@/contexts/SettingsContext';
+import { useToast } from '@/contexts/ToastContext';
+import { UserError } from '@/lib/i18n';
+
+/** `paid` actions add, change or export work. `free` ones always run: settings, deleting, backup and restore. */
+export type ActionAccess = 'paid' | 'free';
+export type Action<Arguments extends unknown[]> = {
+  /** Never rejects; resolves to whether the work succeeded. Its identity is stable. */
+  run: (...args: Arguments) => Promise<boolean>;
+  isPending: boolean;
+};
+
+/** Runs every user action that writes or exports: it ignores a double tap, shows a failure and refreshes all queries. */
+export function useAction<Arguments extends unknown[]>(
+  access: ActionAccess,
+  work: (...args: Arguments) => Promise<unknown>,
+): Action<Arguments> {
+  const queryClient = useQueryClient();
+  const { translate } = useLocale();
+  const { showToast } = useToast();
+  const [isPending, setIsPending] = useState(false);
+  const runningCalls = useRef(new Set<Arguments>());
+
+  const execute = async (...args: Arguments): Promise<boolean> => {
+    const isDoubleTap = [...runningCalls.current].some((running) =>
+      running.every((value, index) => value === args[index]),
+    );
+    if (isDoubleTap) return false;
+    runningCalls.current.add(args);
+    setIsPending(true);
+    try {
+      await work(...args);
+      return true;
+    } catch (error) {
+      const isExpected = error instanceof UserError;
+      if (!isExpected) console.error(`A ${access} action failed`, error);
+      showToast({
+        isError: true,
+        message: isExpected ? translate(error.messageKey, error.values) : translate('failure.action'),
+      });
+      return false;
+    } finally {
+      await queryClient.invalidateQueries();
+      runningCalls.current.delete(args);
+      setIsPending(runningCalls.current.size > 0);
+    }
+  };
+
+  const latestExecute = useRef(execute);
+  useLayoutEffect(() => {
+    latestExecute.current = execute;
+  });
+  const run = useCallback((...args: Arguments) => latestExecute.current(...args), []);
+  return { run, isPending };
+}
