@@ -1,0 +1,3 @@
+import { startAppServer } from './appServer';
+
+startAppServer();
