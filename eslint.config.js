@@ -40,7 +40,7 @@ const MISSING_IN_HERMES = [
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not have it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', 'dist', '**/.expo']),
+  globalIgnores(['.cache', '**/dist', '**/.expo']),
   expoConfig,
   prettierConfig,
   {

@@ -5,6 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useThemeName } from '@/contexts/SettingsContext';
+import { ScanQueueRunner } from '../scan/ScanQueueRunner';
 import { DialogHost, useColors } from '../ui';
 import { ToastHost } from '../ui/ToastHost';
 import { renderScreenBoundary } from './ScreenBoundary';
@@ -23,6 +24,7 @@ export function RootNavigator(): ReactElement {
         <BottomSheetModalProvider>
           <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary} />
         </BottomSheetModalProvider>
+        <ScanQueueRunner />
         <ToastHost />
         <DialogHost />
       </View>

@@ -1,8 +1,10 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
@@ -13,6 +15,8 @@ import { renderScreenBoundary } from './ScreenBoundary';
 const TABS: { routeName: string; label: MessageKey; icon: LucideIcon }[] = [
   { routeName: 'index', label: 'tabs.library', icon: Search },
   { routeName: 'projects', label: 'tabs.projects', icon: ClipboardList },
+  { routeName: 'tools', label: 'tabs.tools', icon: DraftingCompass },
+  { routeName: 'suppliers', label: 'tabs.suppliers', icon: Truck },
   { routeName: 'settings', label: 'tabs.settings', icon: Settings },
 ];
 
@@ -23,7 +27,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, label, icon }) => {
+        {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(({ routeName, label, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? 'accentText' : 'textMuted';
           return (

@@ -1,6 +1,11 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
-import Sigma from 'lucide-react-native/icons/sigma';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileText from 'lucide-react-native/icons/file-text';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
@@ -13,7 +18,24 @@ type ProjectAction = { label: MessageKey; icon: LucideIcon; href: string; needsP
 const MIN_TILE_WIDTH = 100;
 
 function listActions(projectId: string): ProjectAction[] {
-  return [{ label: 'projects.summary', icon: Sigma, href: `/project/${projectId}/summary`, needsPieces: true }];
+  return [
+    { label: 'projects.cuttingPlan', icon: Scissors, href: `/project/${projectId}/plan`, needsPieces: true },
+    {
+      label: 'projects.requestQuote',
+      icon: FileText,
+      href: `/project/${projectId}/request?kind=quote`,
+      needsPieces: true,
+    },
+    { label: 'projects.order', icon: Truck, href: `/project/${projectId}/request?kind=order`, needsPieces: true },
+    { label: 'projects.importList', icon: ClipboardPaste, href: `/project/${projectId}/import`, needsPieces: false },
+    { label: 'projects.scanDrawing', icon: ScanLine, href: `/project/${projectId}/scan`, needsPieces: false },
+    {
+      label: 'projects.deliveryCheck',
+      icon: PackageCheck,
+      href: `/project/${projectId}/deliveries`,
+      needsPieces: true,
+    },
+  ];
 }
 
 /** What can be done with a project, as a keypad under its totals. */

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import Sigma from 'lucide-react-native/icons/sigma';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useSheet } from '@/hooks/useSheet';
 import type { Line, ProjectContents } from '@/lib/projects';
-import { Button, EmptyState, IconButton, ListHeading, Screen, SPACE, Text, VirtualList } from '../ui';
+import { ProjectRequests } from '../requests/ProjectRequests';
+import { Button, EmptyState, IconButton, ListHeading, ListRow, Screen, SPACE, Text, VirtualList } from '../ui';
 import { EditLineSheet } from './EditLineSheet';
 import { LineRow } from './LineRow';
 import { ProjectActions } from './ProjectActions';
@@ -44,6 +46,15 @@ export function ProjectScreen({ contents }: { contents: ProjectContents }): Reac
         ListHeaderComponent={
           <>
             <ProjectActions contents={contents} />
+            {contents.totals.pieceCount > 0 ? (
+              <ListRow
+                icon={Sigma}
+                hasChevron
+                title={translate('projects.summary')}
+                onPress={() => router.navigate(`/project/${project.id}/summary`)}
+              />
+            ) : null}
+            <ProjectRequests projectId={project.id} />
             {project.notes ? (
               <Text color="textMuted" style={styles.notes}>
                 {project.notes}

@@ -7,6 +7,8 @@ import { useStore } from '@/contexts/StoreContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { duplicateProject, type ProjectContents } from '@/lib/projects';
+import { useSpreadsheetMenuItems } from '../lists/useSpreadsheetMenuItems';
+import { useProjectPdfMenuItems } from '../requests/useProjectPdfMenuItems';
 import { navigateBack, useShowMenu } from '../ui';
 import { useDeleteProject } from './useDeleteProject';
 
@@ -17,6 +19,8 @@ export function useProjectMenu(contents: ProjectContents, onEditDetails: () => v
   const showMenu = useShowMenu();
   const { translate } = useLocale();
   const { showToast } = useToast();
+  const pdfItems = useProjectPdfMenuItems(contents);
+  const spreadsheetItems = useSpreadsheetMenuItems(contents);
   const deleteProject = useDeleteProject(() => navigateBack('/projects'));
   const duplicate = useAction('paid', async () => {
     const copy = await duplicateProject(store, project.id, translate('common.copySuffix'));
@@ -26,6 +30,8 @@ export function useProjectMenu(contents: ProjectContents, onEditDetails: () => v
   return () =>
     showMenu(project.name, [
       { label: translate('projects.details'), icon: Pencil, onPress: onEditDetails },
+      ...pdfItems,
+      ...spreadsheetItems,
       { label: translate('common.duplicate'), icon: Copy, onPress: duplicate.run },
       { label: translate('common.delete'), icon: Trash, onPress: () => deleteProject.run(project) },
     ]);

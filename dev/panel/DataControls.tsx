@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, Row } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
 import { useStore } from '@/contexts/StoreContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
@@ -10,9 +11,10 @@ import { createLargeLineList } from '../samples/largeProject';
 
 export function DataControls(): ReactElement {
   const store = useStore();
+  const services = useServices();
   const { showToast } = useToast();
   const loadSamples = useAction('free', async () => {
-    await loadSampleWorkshop(store);
+    await loadSampleWorkshop(store, services);
     showToast({ message: 'Sample workshop loaded' });
   });
   const reset = useAction('free', async () => {

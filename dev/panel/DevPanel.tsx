@@ -2,7 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, SPACE, Text } from '@/components/ui';
+import { OutboxView } from '../browser/OutboxView';
+import { BillingControls } from './BillingControls';
 import { DataControls } from './DataControls';
+import { DeviceControls } from './DeviceControls';
+import { ScanControls } from './ScanControls';
 
 /** A strip above the app. It takes its own space, so it covers none of the app's controls. */
 export function DevPanel(): ReactElement {
@@ -17,8 +21,12 @@ export function DevPanel(): ReactElement {
       {isOpen ? (
         <ScrollView style={styles.scroller} contentContainerStyle={styles.controls}>
           <DataControls />
+          <BillingControls />
+          <ScanControls />
+          <DeviceControls />
         </ScrollView>
       ) : null}
+      <OutboxView />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { takeOutboxEntry } from './support/outbox';
 import { expect, test } from './support/test';
 
 test('a language applies at once, with its number format', async ({ app }) => {
@@ -21,6 +22,15 @@ test('a second browser tab says that the app is open elsewhere', async ({ app, c
   const secondPage = await context.newPage();
   await secondPage.goto('/');
   await expect(secondPage.getByText('open in another tab')).toBeVisible();
+});
+
+test('"Report problem" prepares a mail with the version and locale', async ({ app }) => {
+  await app.open('/settings');
+  await app.press('Report problem');
+  expect(await takeOutboxEntry(app)).toMatchObject({
+    recipient: 'mailto:reports@stalo.example',
+    body: expect.stringMatching(/Stalo 1\.\d+\.\d+[^]*en-GB, metric/),
+  });
 });
 
 test.describe('on a US device', () => {

@@ -1,7 +1,34 @@
+import * as backup from './backup';
+import * as billing from './billing';
 import * as common from './common';
+import * as cutting from './cutting';
+import * as deliveries from './deliveries';
 import * as library from './library';
+import * as lists from './lists';
+import * as plates from './plates';
 import * as projects from './projects';
+import * as requests from './requests';
+import * as scan from './scan';
 import * as settings from './settings';
+import * as sharing from './sharing';
+import * as suppliers from './suppliers';
+import * as tools from './tools';
 
 /** Each export of a message file is a group; a key is "group.message". */
-export const MESSAGES = { ...common, ...library, ...projects, ...settings };
+export const MESSAGES = {
+  ...backup,
+  ...billing,
+  ...common,
+  ...cutting,
+  ...deliveries,
+  ...library,
+  ...lists,
+  ...plates,
+  ...projects,
+  ...requests,
+  ...scan,
+  ...settings,
+  ...sharing,
+  ...suppliers,
+  ...tools,
+};

@@ -1,0 +1,3 @@
+export function getDevTimeMs(): number {
+  return Date.now();
+}

@@ -1,0 +1,5 @@
+import type { ScanServices } from '../scan/services';
+
+export function createScanServices(serverUrl: string): ScanServices {
+  return {};
+}

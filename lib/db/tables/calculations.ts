@@ -1,0 +1,1 @@
+export type CalculationTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CuttingTables = Record<never, never>;

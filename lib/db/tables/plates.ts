@@ -1,0 +1,1 @@
+export type PlateTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Messages } from '../languages';
+
+export const tools = {} satisfies Messages;

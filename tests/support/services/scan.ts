@@ -1,0 +1,5 @@
+import type { ScanServices } from '@/lib/scan/services';
+
+export function createTestScanServices(): ScanServices {
+  return {};
+}
