@@ -23,4 +23,5 @@ export * from './theme';
 export * from './Touchable';
 export * from './useChoose';
 export * from './useConfirm';
+export * from './useLeaveGuard';
 export * from './VirtualList';
