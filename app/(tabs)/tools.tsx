@@ -1,0 +1,1 @@
+export { ToolHubScreen as default } from '@/components/tools/ToolHubScreen';
