@@ -1,0 +1,3 @@
+export * from './references';
+export * from './request';
+export * from './requestRepository';
