@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useSheet } from '@/hooks/useSheet';
 import type { Line, ProjectContents } from '@/lib/projects';
+import { PlateRow } from '../plates/PlateRow';
 import { ProjectRequests } from '../requests/ProjectRequests';
 import { Button, EmptyState, IconButton, ListHeading, ListRow, Screen, SPACE, Text, VirtualList } from '../ui';
 import { EditLineSheet } from './EditLineSheet';
@@ -18,7 +19,7 @@ import { TotalsReadout } from './TotalsReadout';
 import { useProjectMenu } from './useProjectMenu';
 
 export function ProjectScreen({ contents }: { contents: ProjectContents }): ReactElement {
-  const { project, lines } = contents;
+  const { project, lines, plates } = contents;
   const { translate } = useLocale();
   const detailsSheet = useSheet();
   const lineSheet = useSheet<Line>();
@@ -60,15 +61,21 @@ export function ProjectScreen({ contents }: { contents: ProjectContents }): Reac
                 {project.notes}
               </Text>
             ) : null}
+            {plates.length > 0 ? <ListHeading>{translate('plates.plates')}</ListHeading> : null}
+            {plates.map((plate) => (
+              <PlateRow key={plate.id} plate={plate} />
+            ))}
             {lines.length > 0 ? <ListHeading>{translate('projects.cutList')}</ListHeading> : null}
           </>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={ListPlus}
-            title={translate('projects.noLinesTitle')}
-            message={translate('projects.noLinesMessage')}
-          />
+          plates.length > 0 ? null : (
+            <EmptyState
+              icon={ListPlus}
+              title={translate('projects.noLinesTitle')}
+              message={translate('projects.noLinesMessage')}
+            />
+          )
         }
       />
       <ProjectSheet

@@ -1,4 +1,5 @@
 export * from './angles';
 export * from './contour';
 export * from './measure';
+export * from './proximity';
 export * from './shapes';

@@ -110,3 +110,20 @@ export function measurePointBounds(points: Point[]): Bounds {
 export function measureBounds(contour: Contour): Bounds {
   return measurePointBounds(listEdges(contour).flatMap(listExtremePoints));
 }
+
+export function measureEdgeBounds(edge: Edge): Bounds {
+  return measurePointBounds([...listExtremePoints(edge), edge.end]);
+}
+
+export function getBoundsSize({ minXMm, minYMm, maxXMm, maxYMm }: Bounds): { widthMm: number; heightMm: number } {
+  return { widthMm: maxXMm - minXMm, heightMm: maxYMm - minYMm };
+}
+
+export function getBoundsCenter({ minXMm, minYMm, maxXMm, maxYMm }: Bounds): Point {
+  return { xMm: (minXMm + maxXMm) / 2, yMm: (minYMm + maxYMm) / 2 };
+}
+
+export function isClockwise(corners: Point[]): boolean {
+  const edges = listEdges(corners.map((corner) => ({ ...corner, bulge: 0 })));
+  return edges.reduce((areaMm2, edge) => areaMm2 + integrateTriangle(edge).area, 0) < 0;
+}

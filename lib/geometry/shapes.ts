@@ -8,6 +8,7 @@ import {
   TOLERANCE_MM,
   type Vertex,
 } from './contour';
+import { isClockwise } from './measure';
 
 export const ORIGIN: Point = { xMm: 0, yMm: 0 };
 
@@ -25,15 +26,36 @@ function roundCorner(previous: Point, corner: Corner, next: Point): Vertex[] {
   ];
 }
 
+/** Drops each point of a ring that coincides with its successor. At least one point remains. */
+export function removeRepeatedPoints<Item extends Point>(points: Item[]): Item[] {
+  const distinct = points.filter(
+    (point, index) => measureDistanceMm(point, getCyclicItem(points, index + 1)) > TOLERANCE_MM,
+  );
+  return distinct.length > 0 ? distinct : points.slice(0, 1);
+}
+
+/** Runs anticlockwise, whichever way `corners` run. */
+export function createPolygon(corners: Point[]): Contour {
+  const contour = removeRepeatedPoints(corners).map(({ xMm, yMm }) => ({ xMm, yMm, bulge: 0 }));
+  return isClockwise(contour) ? contour.reverse() : contour;
+}
+
+export function rotateContour(contour: Contour, center: Point, angleRad: number): Contour {
+  const [cos, sin] = [Math.cos(angleRad), Math.sin(angleRad)];
+  return contour.map(({ xMm, yMm, bulge }) => ({
+    xMm: center.xMm + (xMm - center.xMm) * cos - (yMm - center.yMm) * sin,
+    yMm: center.yMm + (xMm - center.xMm) * sin + (yMm - center.yMm) * cos,
+    bulge,
+  }));
+}
+
 /** Rounds the corners of a polygon with tangent arcs. */
 export function roundCorners(corners: Corner[]): Contour {
   const vertices = corners.flatMap((corner, index) =>
     roundCorner(getCyclicItem(corners, index - 1), corner, getCyclicItem(corners, index + 1)),
   );
   // Two arcs that meet would leave a zero-length line between them.
-  return vertices.filter(
-    (vertex, index) => measureDistanceMm(vertex, getCyclicItem(vertices, index + 1)) > TOLERANCE_MM,
-  );
+  return removeRepeatedPoints(vertices);
 }
 
 export function createRectangle(widthMm: number, heightMm: number, radiusMm = 0, center: Point = ORIGIN): Contour {

@@ -1,3 +1,4 @@
+import { computePlateMassKg, computeSheetMassKg, type SavedPlate } from '../plates/savedPlate';
 import { getGrade, getProfile, type Grade, type Profile, REFERENCE_DENSITY_KG_M3 } from '../profiles';
 import { MM_PER_M } from '../units';
 import type { LineInput } from './line';
@@ -48,6 +49,20 @@ export function summarizeByProfile(allLines: WeighedLine[]): ProfileTotals[] {
       paintAreaM2: profile.surfaceM2PerM * (lengthMm / MM_PER_M),
     };
   });
+}
+
+/** A plate adds no bar length. Its paint area is both faces and every cut edge. */
+export function summarizePlate(plate: SavedPlate): Totals {
+  const { measures, geometry, gradeCode, quantity } = plate;
+  const tradeDensityKgM3 = getTradeDensityKgM3(getGrade(gradeCode));
+  const surfaceMm2 = 2 * measures.netAreaMm2 + measures.cutLengthMm * geometry.thicknessMm;
+  return {
+    lengthMm: 0,
+    pieceCount: quantity,
+    massKg: computePlateMassKg(plate),
+    tradeMassKg: computeSheetMassKg(measures.netAreaMm2 * quantity, geometry.thicknessMm, tradeDensityKgM3),
+    paintAreaM2: (surfaceMm2 * quantity) / MM_PER_M ** 2,
+  };
 }
 
 export function sumTotals(parts: Totals[]): Totals {

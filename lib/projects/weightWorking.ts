@@ -1,7 +1,8 @@
 import { GEOMETRY_SOURCE, type Solution, type Step } from '../calc/calculation';
+import { computePlateMassKg, type SavedPlate } from '../plates/savedPlate';
 import { getGrade, getProfile, type Profile, REFERENCE_DENSITY_KG_M3 } from '../profiles';
 import { MM_PER_M } from '../units';
-import { computeLineMassKg, type ProfileTotals, sumTotals, type WeighedLine } from './totals';
+import { computeLineMassKg, type ProfileTotals, summarizePlate, sumTotals, type WeighedLine } from './totals';
 
 export type Weight = Solution<{ massKg: number }>;
 
@@ -31,8 +32,19 @@ export function weighLine(line: WeighedLine): Weight {
   return createWeight(massKg, working, [profile]);
 }
 
-/** Symbols are numbered in the order of `groups`. */
-export function weighProject(groups: ProfileTotals[]): Weight {
+function listPlateSteps(plate: SavedPlate, n: number): Step[] {
+  const formula = `{A${n}} × {t${n}} × {ρ${n}} × {n${n}}`;
+  return [
+    { symbol: `A${n}`, label: 'plates.netArea', value: plate.measures.netAreaMm2, unit: 'mm2' },
+    { symbol: `t${n}`, label: 'plateField.thicknessMm', value: plate.geometry.thicknessMm, unit: 'mm' },
+    { symbol: `ρ${n}`, label: 'projects.density', value: getGrade(plate.gradeCode).densityKgM3, unit: 'kg/m3' },
+    { symbol: `n${n}`, label: 'common.quantity', value: plate.quantity, unit: 'count' },
+    { symbol: `m${n}`, label: 'common.weight', formula, value: computePlateMassKg(plate), unit: 'kg' },
+  ];
+}
+
+/** Symbols are numbered in the order of `groups`, then of `plates`. */
+export function weighProject(groups: ProfileTotals[], plates: SavedPlate[] = []): Weight {
   const groupSteps = groups.flatMap(({ profile, grade, lengthMm, massKg }, index): Step[] => {
     const n = index + 1;
     return [
@@ -48,12 +60,13 @@ export function weighProject(groups: ProfileTotals[]): Weight {
       },
     ];
   });
-  const { massKg } = sumTotals(groups);
-  const formula = groups.map((_, index) => `{m${index + 1}}`).join(' + ');
+  const plateSteps = plates.flatMap((plate, index) => listPlateSteps(plate, groups.length + index + 1));
+  const { massKg } = sumTotals([...groups, ...plates.map(summarizePlate)]);
+  const formula = [...groups, ...plates].map((_, index) => `{m${index + 1}}`).join(' + ');
   const totalStep: Step = { symbol: 'm', label: 'projects.totalWeight', formula, value: massKg, unit: 'kg' };
   return createWeight(
     massKg,
-    [REFERENCE_DENSITY_STEP, ...groupSteps, totalStep],
+    [...(groups.length > 0 ? [REFERENCE_DENSITY_STEP] : []), ...groupSteps, ...plateSteps, totalStep],
     groups.map((group) => group.profile),
   );
 }

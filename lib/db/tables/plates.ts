@@ -1,1 +1,16 @@
-export type PlateTables = Record<never, never>;
+export type PlateRow = {
+  id: string;
+  projectId: string | null;
+  position: number;
+  name: string;
+  gradeCode: string;
+  quantity: number;
+  geometryJson: string;
+  widthMm: number;
+  heightMm: number;
+  netAreaMm2: number;
+  cutLengthMm: number;
+  updatedAtMs: number;
+};
+
+export type PlateTables = { plate: PlateRow };
