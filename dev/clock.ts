@@ -1,3 +1,7 @@
+import { createStoredDevState } from './devState';
+
+export const clockOffsetMs = createStoredDevState('clockOffsetMs', 0);
+
 export function getDevTimeMs(): number {
-  return Date.now();
+  return Date.now() + clockOffsetMs.get();
 }

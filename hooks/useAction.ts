@@ -3,16 +3,19 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useToast } from '@/contexts/ToastContext';
 import { UserError } from '@/lib/i18n';
+import { AccessDeniedError, type ActionAccess, useAccessGuard } from './useAccessGuard';
 
-/** `paid` actions add, change or export work. `free` ones always run: settings, deleting, backup and restore. */
-export type ActionAccess = 'paid' | 'free';
+export type { ActionAccess };
 export type Action<Arguments extends unknown[]> = {
   /** Never rejects; resolves to whether the work succeeded. Its identity is stable. */
   run: (...args: Arguments) => Promise<boolean>;
   isPending: boolean;
 };
 
-/** Runs every user action that writes or exports: it ignores a double tap, shows a failure and refreshes all queries. */
+/**
+ * Runs every user action that writes or exports: it ignores a double tap, holds paid work at the paywall while the
+ * app is locked, shows a failure and refreshes all queries.
+ */
 export function useAction<Arguments extends unknown[]>(
   access: ActionAccess,
   work: (...args: Arguments) => Promise<unknown>,
@@ -20,6 +23,7 @@ export function useAction<Arguments extends unknown[]>(
   const queryClient = useQueryClient();
   const { translate } = useLocale();
   const { showToast } = useToast();
+  const checkAccess = useAccessGuard(access);
   const [isPending, setIsPending] = useState(false);
   const runningCalls = useRef(new Set<Arguments>());
 
@@ -31,9 +35,11 @@ export function useAction<Arguments extends unknown[]>(
     runningCalls.current.add(args);
     setIsPending(true);
     try {
+      await checkAccess();
       await work(...args);
       return true;
     } catch (error) {
+      if (error instanceof AccessDeniedError) return false;
       const isExpected = error instanceof UserError;
       if (!isExpected) console.error(`A ${access} action failed`, error);
       showToast({

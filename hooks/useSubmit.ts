@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { type Action, type ActionAccess, useAction } from './useAction';
+import { type ActionAccess, useAccessGuard } from './useAccessGuard';
+import { type Action, useAction } from './useAction';
 
 /** Validates a form and runs `work` as an action. After a failure the form keeps its input. */
 export function useSubmit<Values extends FieldValues>(
@@ -7,5 +8,12 @@ export function useSubmit<Values extends FieldValues>(
   access: ActionAccess,
   work: (values: Values) => Promise<unknown>,
 ): Action<[]> {
-  return useAction(access, () => form.handleSubmit(work)());
+  const checkAccess = useAccessGuard(access);
+  // The guard runs after validation, so that nobody pays and then meets a field error.
+  return useAction('free', () =>
+    form.handleSubmit(async (values) => {
+      await checkAccess();
+      await work(values);
+    })(),
+  );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { TrialNotice } from '@/components/billing/TrialNotice';
 import { ProfileSearch } from '@/components/library/ProfileSearch';
 import { Screen } from '@/components/ui';
 import { useLocale } from '@/contexts/SettingsContext';
@@ -14,6 +15,7 @@ export default function LibraryRoute(): ReactElement {
   return (
     <Screen isTab layout="fill" title={translate('tabs.library')}>
       <ProfileSearch onSelect={openProfile} />
+      <TrialNotice />
     </Screen>
   );
 }

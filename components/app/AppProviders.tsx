@@ -10,12 +10,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ActiveFieldProvider } from '@/contexts/ActiveFieldContext';
 import { DialogProvider } from '@/contexts/DialogContext';
+import { EntitlementProvider } from '@/contexts/EntitlementContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { StoreContext } from '@/contexts/StoreContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useStartup } from '@/hooks/useStartup';
 import type { Services } from '@/lib/services';
+import { Paywall } from '../billing/Paywall';
 import { DatabaseFailureScreen } from './failureScreens';
 
 void preventAutoHideAsync();
@@ -64,7 +66,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
               <StartupGate>
                 <ToastProvider>
                   <DialogProvider>
-                    <ActiveFieldProvider>{children}</ActiveFieldProvider>
+                    <EntitlementProvider paywall={Paywall}>
+                      <ActiveFieldProvider>{children}</ActiveFieldProvider>
+                    </EntitlementProvider>
                   </DialogProvider>
                 </ToastProvider>
               </StartupGate>

@@ -1,0 +1,6 @@
+export { dismissTrialNotice, type Entitlement, loadEntitlement, saveScanBalance } from './entitlement';
+export * from './products';
+export * from './purchases';
+export type * from './services';
+export * from './storeLinks';
+export { MS_PER_DAY, TRIAL_DAY_COUNT } from './trial';
