@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
+import { type SawSettings, sawSettingsSchema } from '../cutting/planSettings';
 import type { Store } from '../db';
 import { isLanguage, LANGUAGES } from '../i18n';
 import { SIZINGS } from '../profiles';
-import { UNIT_SYSTEMS } from '../units';
+import { UNIT_SYSTEMS, type UnitSystem } from '../units';
 
 export const DISPLAY_MODES = ['dark', 'light', 'system'] as const;
 export const CURRENCY_CODES = ['EUR', 'GBP', 'CHF', 'USD', 'CAD', 'MXN'] as const;
@@ -14,6 +15,7 @@ export const settingsSchema = z.object({
   displayMode: z.enum(DISPLAY_MODES),
   currencyCode: z.enum(CURRENCY_CODES),
   showsTradeWeight: z.boolean(),
+  ...sawSettingsSchema.shape,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -28,7 +30,14 @@ const REGION_DEFAULTS: Record<string, Partial<Settings>> = {
   CH: { currencyCode: 'CHF' },
 };
 
+const SAW_DEFAULTS: Record<UnitSystem, SawSettings> = {
+  metric: { defaultKerfMm: 3, defaultStockMm: 6000, minOffcutMm: 500 },
+  // 1/8 in, 20 ft and 2 ft.
+  imperial: { defaultKerfMm: 3.175, defaultStockMm: 6096, minOffcutMm: 609.6 },
+};
+
 export function getDefaultSettings({ languageCodes, regionCode }: DeviceLocale): Settings {
+  const regionDefaults = REGION_DEFAULTS[regionCode ?? ''];
   return {
     language: languageCodes.find(isLanguage) ?? 'en',
     units: 'metric',
@@ -36,7 +45,9 @@ export function getDefaultSettings({ languageCodes, regionCode }: DeviceLocale):
     displayMode: 'system',
     currencyCode: 'EUR',
     showsTradeWeight: false,
-    ...REGION_DEFAULTS[regionCode ?? ''],
+    // Merchants sell the region's lengths, whichever units the user displays.
+    ...SAW_DEFAULTS[regionDefaults?.units ?? 'metric'],
+    ...regionDefaults,
   };
 }
 

@@ -1,0 +1,10 @@
+export type * from './job';
+export * from './offcuts';
+export * from './plan';
+export { DEFAULT_BUDGET_MS, planCuts } from './planCuts';
+export * from './planInputs';
+export * from './planProject';
+export { type CutAddress, hasSavedPlan, loadSavedPlan, setCutTicked } from './planRepository';
+export * from './planSettings';
+export * from './purchaseList';
+export * from './savePlan';
