@@ -36,16 +36,46 @@ const SHORT_NAMES = new Map<string, { open: string; hollow?: string }>([
   ['304', { open: '1.4301' }],
   ['316', { open: '1.4401' }],
   ['316L', { open: '1.4404' }],
+  ['V2A', { open: '1.4301' }],
+  ['ST37', { open: 'S235JR', hollow: 'S235JRH' }],
+  ['ST52', { open: 'S355J2', hollow: 'S355J2H' }],
   ['A500', { open: 'A500-C' }],
   ['A572', { open: 'A572-50' }],
   ['A53', { open: 'A53-B' }],
 ]);
 
+/** Names of the material that state no grade. */
+const PLAIN_STEEL = /^(|-|(mild |carbon )?steel|ms|staal|(bau)?stahl|acier|acero)$/i;
+
+/** Also matches grades and metals that the catalogue lacks, so that none of them is taken for plain steel. */
+const GRADE_PATTERN = new RegExp(
+  `(?<![\\w.,])(?:${[
+    /s ?(?:185|235|275|355|420|450|460|500|690|700)(?: ?(?:j[r02o]|k2|[nmq]l?)[a-z]{0,2})?(?: ?\+ ?(?:ar|n|m|c))?(?!\s?x\s?\d+[.,]\d)/,
+    /1\.[04]\d{3}(?! ?m\b)/,
+    /(?:aisi|rvs|inox|ss|stainless(?: steel)?|edelstahl)(?:[ -]?3[01][46]l?)?|3[01][46]l|v[24]a/,
+    /(?:astm )?a-?(?:36|53|500|513|529|572|588|992|1085)(?:[ -]?(?:gr(?:ade)?\.? ?)?[bc]|(?:-| ?gr(?:ade)?\.? ?)\d\d)?/,
+    /(?:(?:en )?aw[ -]?\d{4}|alu(?:mini?um|minio)?(?: 60(?:6[013]|82))?)(?:[ -]?t\d+)?/,
+    /corten(?: [ab])?|st\.?(?:37|52)(?:-\d)?|messing|brass|laiton|koper|kupfer|copper/,
+  ]
+    .map(({ source }) => source)
+    .join('|')})(?!\\w)`,
+  'i',
+);
+
+/** Takes the grade out of free text, such as a note. `gradeText` is empty if there is none. */
+export function extractGradeText(text: string): { gradeText: string; remainder: string } {
+  const match = GRADE_PATTERN.exec(text);
+  if (!match) return { gradeText: '', remainder: text };
+  const [gradeText] = match;
+  return { gradeText, remainder: text.slice(0, match.index) + text.slice(match.index + gradeText.length) };
+}
+
 function normalizeGradeName(text: string): string {
   return text
     .toUpperCase()
-    .replace(/[^A-Z0-9]/g, '')
-    .replace(/^(ASTM|AISI|RVS|INOX)|GRADE|GR/g, '');
+    .replace(/\+ ?AR$|[^A-Z0-9]/g, '')
+    .replace('JO', 'J0')
+    .replace(/^(ASTM|AISI|RVS|INOX|SS|STAINLESS(STEEL)?|EDELSTAHL|ALU[A-Z]*|(EN)?AW)|GRADE|GR/g, '');
 }
 
 const gradesByCode = new Map(GRADES.map((grade) => [grade.code, grade]));
@@ -76,7 +106,8 @@ export function getDefaultGradeCode(profile: Profile): string {
 
 /** Reads a typed grade for `profile`. Returns undefined for a grade that is not in the catalogue. */
 export function readGrade(text: string, profile: Profile): GradeReading | undefined {
-  if (text.trim() === '') return { gradeCode: getDefaultGradeCode(profile), isAssumed: true };
+  if (PLAIN_STEEL.test(text.trim())) return { gradeCode: getDefaultGradeCode(profile), isAssumed: true };
+  if (gradesByCode.has(text)) return { gradeCode: text, isAssumed: false };
   const name = normalizeGradeName(text);
   const gradeCode = codesByName.get(name);
   if (gradeCode) return { gradeCode, isAssumed: false };

@@ -3,7 +3,7 @@ import { MATCH_RANKS, type Matches, matchName } from './names/matchName';
 import { type NameQuery, parseName } from './names/parseName';
 import type { Profile } from './profile';
 
-export { MAX_NAME_LENGTH } from './names/parseName';
+export { classifyNameWord, MAX_NAME_LENGTH, type NameWordKind } from './names/parseName';
 
 /** Preferences: a name that clearly means another sizing or family wins over both. */
 export type ProfileFilter = { sizing?: Sizing; family?: Family };
@@ -58,7 +58,10 @@ export function readProfileName(text: string, defaultSizing: Sizing = 'EN'): Pro
   const query = parseName(text);
   if (query.numbers.length === 0) return { status: 'unknown', candidates: [] };
   const [matches] = matchSizings(text, query, query.families, defaultSizing);
-  const complete = listCompleteMatches(matches);
+  // "UNP 100x50" gives the true width too, and means UNP 100.
+  const isNamedByDimensions =
+    query.hasFamilyWord && query.numbers.length > 1 && listCompleteMatches(matches).length === 0;
+  const complete = isNamedByDimensions ? matches.dimensions : listCompleteMatches(matches);
   const [profile] = complete;
   // "tube 60x20" is more likely a 60x20 tube without its wall than a round tube with a 20 mm wall.
   const isIncomplete = matches.exact.length === 0 && matches.partial.length > 0;

@@ -8,19 +8,22 @@ export type GroupedReading = 'thousands' | 'decimal' | 'ambiguous';
 
 export const MM_PER_UNIT: Record<LengthUnit, number> = { mm: 1, cm: 10, m: MM_PER_M, in: MM_PER_INCH, ft: MM_PER_FOOT };
 
+const INCHES_PER_FOOT = 12;
 const MAX_TEXT_LENGTH = 40;
 const INVALID: ParseResult = { ok: false, error: 'invalid' };
 
+const NEEDS_NORMALIZING = /[^ -~]|`|''| {2}/;
 const PLAIN_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const ONE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const INCH_FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
-const METRIC_SUFFIX = /^(.*?) ?(mm|cm|m|mtr|met(?:er|re|ro)s?)\.?$/;
+const METRIC_SUFFIX = /^(.*?) ?(mm|cm|m|mtr|m[eè]t(?:er|re|ro)s?)\.?$/;
 const FEET_AND_REST = /^(.+?) ?(?:'|ft\.?|feet|foot)[ -]*(.*)$/;
 const INCH_SUFFIX = / ?(?:"|in\.?|inch|inches)$/;
 
-/** Lower case, with the curly quotes, primes, dashes and fraction glyphs of phone keyboards made plain. */
-export function normalizeMeasurementText(text: string): string {
+/** Replaces the curly quotes, primes, dashes and fraction glyphs of phone keyboards, and collapses whitespace. */
+export function normalizeTypography(text: string): string {
+  if (!NEEDS_NORMALIZING.test(text)) return text.trim();
   return text
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
     .replace(/[‘’′´`]/g, "'")
@@ -29,13 +32,16 @@ export function normalizeMeasurementText(text: string): string {
     .replace(/⁄/g, '/')
     .replace(/[‐-―−]/g, '-')
     .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+    .trim();
+}
+
+export function normalizeMeasurementText(text: string): string {
+  return normalizeTypography(text).toLowerCase();
 }
 
 function scaleResult(result: ParseResult, factor: number): ParseResult {
   // Rounding removes binary noise: 1.1 m is 1100 mm, not 1100.0000000000002. Adding 0 turns -0 into 0.
-  return result.ok ? { ok: true, value: Number((result.value * factor).toPrecision(14)) + 0 } : result;
+  return result.ok && factor !== 1 ? { ok: true, value: Number((result.value * factor).toPrecision(14)) + 0 } : result;
 }
 
 function parseUnsigned(text: string, groupedReading: GroupedReading): ParseResult {
@@ -85,7 +91,9 @@ function parseFeetAndInches(feetText: string, inchText: string): ParseResult {
   const feet = parseImperialNumber(feetText);
   const inches = parseImperialNumber(inchText.replace(INCH_SUFFIX, '') || '0');
   if (!feet.ok) return feet;
-  return inches.ok ? { ok: true, value: feet.value * MM_PER_FOOT + inches.value * MM_PER_INCH } : inches;
+  return inches.ok
+    ? scaleResult({ ok: true, value: feet.value * INCHES_PER_FOOT + inches.value }, MM_PER_INCH)
+    : inches;
 }
 
 /**

@@ -74,3 +74,12 @@ export function parseName(text: string): NameQuery {
     hasUnknownWord,
   };
 }
+
+/** A `qualifier` can be part of a profile name but names no family. */
+export type NameWordKind = 'family' | 'qualifier' | 'unknown';
+
+export function classifyNameWord(word: string): NameWordKind {
+  const { hasUnknownWord, hasFamilyWord } = parseName(word);
+  if (hasUnknownWord) return 'unknown';
+  return hasFamilyWord ? 'family' : 'qualifier';
+}

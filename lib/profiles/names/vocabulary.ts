@@ -125,7 +125,7 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   { unit: 'mm', words: 'mm' },
   { unit: 'in', words: '" in inch inches duim zoll pouce pulgada' },
   {
-    words: `x by steel mild iron section shape profile structural flange wall thick formed finished rolled
+    words: `x by sch sched schedule ga gauge gage steel mild iron section shape profile structural flange wall thick formed finished rolled
       staal stalen ijzer profiel gevormd gewalst vervaardigd stahl eisen profil material gefertigt geformt gewalzt
       fer acier de en ep epaisseur forme fini lamine perfil acero hierro estructural espesor conformado acabado laminado`,
   },
