@@ -28,7 +28,7 @@ export function ProfileSearch({ onSelect }: { onSelect: (profile: Profile) => vo
           <View style={styles.fill}>
             <SearchField
               label={translate('library.search')}
-              placeholder={translate(`library.searchExample${sizing}`)}
+              placeholder={translate('library.searchHint')}
               maxLength={MAX_NAME_LENGTH}
               value={text}
               onChange={setText}

@@ -27,6 +27,21 @@ async function applyMigration(db: Database, statements: Migration, version: numb
   });
 }
 
+async function migrateDatabase(
+  db: Database,
+  connection: SqlConnection,
+  migrations: Migration[],
+  storedVersion: number,
+): Promise<void> {
+  // A new database has nothing to snapshot, and one commit is faster.
+  if (storedVersion === 0) return applyMigration(db, migrations.flat(), migrations.length);
+  for (const [version, statements] of migrations.entries()) {
+    if (version < storedVersion) continue;
+    await connection.saveSnapshot(`schema-${version}`);
+    await applyMigration(db, statements, version + 1);
+  }
+}
+
 /** Opens and migrates the database. A damaged or newer file is left untouched. */
 export async function openDatabase(
   storage: DatabaseStorage,
@@ -39,14 +54,9 @@ export async function openDatabase(
   if (storedVersion > migrations.length) return { ok: false, failure: 'newerVersion' };
 
   const db = new Kysely<Schema>({ dialect: createDialect(connection) });
-  const hasUserData = storedVersion > 0;
   try {
     await connection.execute('pragma foreign_keys = on');
-    for (const [index, statements] of migrations.entries()) {
-      if (index < storedVersion) continue;
-      if (hasUserData) await connection.saveSnapshot(`schema-${index}`);
-      await applyMigration(db, statements, index + 1);
-    }
+    await migrateDatabase(db, connection, migrations, storedVersion);
   } catch {
     return { ok: false, failure: 'migrationFailed' };
   }

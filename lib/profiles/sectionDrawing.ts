@@ -1,4 +1,5 @@
 import {
+  type CanvasPoint,
   type CanvasSize,
   drawDimension,
   type Drawing,
@@ -26,17 +27,18 @@ import { listSectionDimensions, type SectionDimension } from './sectionDimension
 const MARGIN_PX = { left: 56, right: 92, top: 46, bottom: 20 };
 const DIMENSION_OFFSET_PX = 20;
 const AXIS_OVERHANG_PX = 8;
-const CALLOUT_GAP_PX = 22;
-const CALLOUT_PITCH_PX = 44;
+const CALLOUT_GAP_PX = 28;
+const CALLOUT_DROP_PX = 11;
+const CALLOUT_PITCH_PX = 24;
 
-/** The middle of the right-hand arc of this radius; the lower one where there are two. */
+/** The middle of the right-hand arc of this radius; the upper one where there are two. */
 function findArcMiddle({ outline }: Region, radiusMm: number, isConcave: boolean): Point | undefined {
   const middles = listEdges(outline).flatMap((edge) =>
     edge.kind === 'arc' && edge.sweepRad < 0 === isConcave && Math.abs(edge.radiusMm - radiusMm) < 1e-3
       ? [getPolarPoint(edge.center, edge.radiusMm, edge.startRad + edge.sweepRad / 2)]
       : [],
   );
-  return middles.sort((first, second) => Math.round(second.xMm - first.xMm) || first.yMm - second.yMm)[0];
+  return middles.sort((first, second) => Math.round(second.xMm - first.xMm) || second.yMm - first.yMm)[0];
 }
 
 /** Where the leader of a dimension points. Overall sizes have dimension lines instead. */
@@ -86,6 +88,17 @@ function drawAxes(region: Region, bounds: Bounds, { toCanvas }: Viewport): Shape
   ];
 }
 
+/** Each label stands just below its target, or below the label before it, so no leaders cross. */
+function drawCallouts(callouts: { target: CanvasPoint; text: string }[], xPx: number): Shape[] {
+  let yPx = -Infinity;
+  return [...callouts]
+    .sort((first, second) => first.target.yPx - second.target.yPx)
+    .flatMap((callout) => {
+      yPx = Math.max(callout.target.yPx + CALLOUT_DROP_PX, yPx + CALLOUT_PITCH_PX);
+      return drawLeader({ ...callout, labelAt: { xPx, yPx } });
+    });
+}
+
 export function drawSection(section: Section, size: CanvasSize, formatter: Formatter): Drawing {
   const region = createSectionRegion(section);
   const bounds = measureBounds(region.outline);
@@ -98,14 +111,10 @@ export function drawSection(section: Section, size: CanvasSize, formatter: Forma
 
   const dimensions = listSectionDimensions(section);
   const width = dimensions.find(({ name }) => name === 'width');
-  const callouts = dimensions
-    .flatMap((dimension) => {
-      const target = findCalloutTarget(section, region, dimension);
-      return target ? [{ target: viewport.toCanvas(target), text: formatLabel(dimension) }] : [];
-    })
-    .sort((first, second) => first.target.yPx - second.target.yPx);
-  // Labels take evenly spaced rows in the order of their targets, so no leaders cross or lie on the axis.
-  const firstRowPx = (topLeft.yPx + bottomLeft.yPx) / 2 - ((callouts.length - 0.3) * CALLOUT_PITCH_PX) / 2;
+  const callouts = dimensions.flatMap((dimension) => {
+    const target = findCalloutTarget(section, region, dimension);
+    return target ? [{ target: viewport.toCanvas(target), text: formatLabel(dimension) }] : [];
+  });
 
   return {
     ...size,
@@ -121,12 +130,7 @@ export function drawSection(section: Section, size: CanvasSize, formatter: Forma
       ...(width
         ? drawDimension({ from: topLeft, to: topRight, offsetPx: DIMENSION_OFFSET_PX, text: formatLabel(width) })
         : []),
-      ...callouts.flatMap((callout, index) =>
-        drawLeader({
-          ...callout,
-          labelAt: { xPx: topRight.xPx + CALLOUT_GAP_PX, yPx: firstRowPx + index * CALLOUT_PITCH_PX },
-        }),
-      ),
+      ...drawCallouts(callouts, topRight.xPx + CALLOUT_GAP_PX),
     ],
   };
 }

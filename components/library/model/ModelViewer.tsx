@@ -26,6 +26,8 @@ export function ModelViewer({ section, label, heightPx, fallback }: ModelViewerP
     drawn: 'library.modelHint',
     failed: 'library.modelUnavailable',
   } as const;
+  // A mouse cannot pinch. React Native's types do not list onWheel.
+  const wheelProps = { onWheel: ({ deltaY }: { deltaY: number }) => zoomBy(ZOOM_STEP ** (-deltaY / 100)) };
   return (
     <View>
       <View style={{ height: heightPx }}>
@@ -37,6 +39,7 @@ export function ModelViewer({ section, label, heightPx, fallback }: ModelViewerP
             role="img"
             aria-label={label}
             collapsable={false}
+            {...wheelProps}
             style={StyleSheet.absoluteFill}
           >
             {/* The native canvas would take the touches from the gesture detector. */}

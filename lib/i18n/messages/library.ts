@@ -8,20 +8,7 @@ export const library = {
     fr: 'Rechercher un profilé',
     es: 'Buscar perfiles',
   },
-  searchExampleEN: {
-    en: 'HEB 300, box 40x40x3, 200',
-    nl: 'HEB 300, koker 40x40x3, 200',
-    de: 'HEB 300, QR 40x3, 200',
-    fr: 'HEB 300, tube 40x40x3, 200',
-    es: 'HEB 300, tubo 40x40x3, 200',
-  },
-  searchExampleUS: {
-    en: 'W12x26, HSS 4x4x1/4',
-    nl: 'W12x26, HSS 4x4x1/4',
-    de: 'W12x26, HSS 4x4x1/4',
-    fr: 'W12x26, HSS 4x4x1/4',
-    es: 'W12x26, HSS 4x4x1/4',
-  },
+  searchHint: { en: 'Name or size', nl: 'Naam of maat', de: 'Name oder Maß', fr: 'Nom ou cote', es: 'Perfil o medida' },
   favourites: { en: 'Favourites', nl: 'Favorieten', de: 'Favoriten', fr: 'Favoris', es: 'Favoritos' },
   recents: { en: 'Recent', nl: 'Recent', de: 'Zuletzt verwendet', fr: 'Récents', es: 'Recientes' },
   allProfiles: {
