@@ -1,33 +1,19 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import * as z from 'zod/mini';
 
-const GRAPHITE = '#24282C';
-const APPLICATION_ID = 'app.stalo';
+const buildSettingsSchema = z.object({
+  STALO_SCAN_URL: z.url({ protocol: /^https$/, error: 'must be the https address of the scan server' }),
+  STALO_REPORT_ADDRESS: z.email({ error: 'must be the e-mail address that receives problem reports' }),
+});
 
-const config: ExpoConfig = {
-  name: 'Stalo',
-  slug: 'stalo',
-  scheme: 'stalo',
-  version: '1.0.0',
-  icon: './assets/icon.png',
-  userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
-  android: {
-    package: APPLICATION_ID,
-    adaptiveIcon: {
-      foregroundImage: './assets/mark.png',
-      monochromeImage: './assets/mark.png',
-      backgroundColor: GRAPHITE,
-    },
-  },
-  web: { output: 'single', favicon: './assets/icon.png' },
-  plugins: [
-    ['expo-router', { sitemap: false }],
-    'expo-sqlite',
-    'expo-font',
-    'expo-asset',
-    'expo-localization',
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: GRAPHITE }],
-  ],
-};
-
-export default config;
+/** Adds the build settings to app.json. A release build stops if one is missing. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const { STALO_SCAN_URL = '', STALO_REPORT_ADDRESS = '', NODE_ENV, EAS_BUILD } = process.env;
+  const isReleaseBuild = NODE_ENV === 'production' || EAS_BUILD === 'true';
+  const { error } = buildSettingsSchema.safeParse(process.env);
+  if (isReleaseBuild && error) {
+    const problems = error.issues.map(({ path, message }) => `${path.join('')} ${message}`);
+    throw new Error(`Missing or invalid build settings: ${problems.join('; ')}`);
+  }
+  return { ...config, extra: { ...config.extra, scanUrl: STALO_SCAN_URL, reportAddress: STALO_REPORT_ADDRESS } };
+}

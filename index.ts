@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { AppProviders } from '@/components/app/AppProviders';
 import { AppRoutes } from '@/components/app/AppRoutes';
@@ -8,11 +9,14 @@ import { createDeviceServices } from '@/lib/adapters/device';
 import { createScanServices } from '@/lib/adapters/scan';
 import type { Services } from '@/lib/services';
 
+// Set and checked by app.config.ts.
+const { scanUrl, reportAddress } = Constants.expoConfig?.extra as { scanUrl: string; reportAddress: string };
+
 const services: Services = {
   ...createCoreServices(),
-  ...createDeviceServices(process.env.EXPO_PUBLIC_REPORT_ADDRESS ?? ''),
+  ...createDeviceServices(reportAddress),
   ...createBillingServices(),
-  ...createScanServices(process.env.EXPO_PUBLIC_SCAN_URL ?? ''),
+  ...createScanServices(scanUrl),
 };
 
 registerRootComponent(() => createElement(AppProviders, { services }, createElement(AppRoutes)));

@@ -1,18 +1,20 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT_DIRECTORY = '.cache/release';
 const PLATFORMS = ['ios', 'android'];
 
-function exportBundles() {
+const BUILD_SETTINGS = { STALO_SCAN_URL: 'https://scan.stalo.example', STALO_REPORT_ADDRESS: 'reports@stalo.example' };
+
+function exportBundles(buildSettings: Record<string, string>) {
   // The Hermes compiler ships for x64 Linux only.
   const bytecodeFlags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   const flags = [...platformFlags, ...bytecodeFlags, '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...flags], {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  return spawnSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...flags], {
+    encoding: 'utf8',
+    env: { ...process.env, ...buildSettings, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
 
@@ -24,7 +26,14 @@ function listOwnSources(platform: string): string[] {
     .filter((source) => !source.includes('node_modules'));
 }
 
-exportBundles();
+for (const settingName of Object.keys(BUILD_SETTINGS)) {
+  const { status, stderr } = exportBundles({ ...BUILD_SETTINGS, [settingName]: '' });
+  if (status === 0 || !stderr.includes(`${settingName} must`))
+    throw new Error(`A release build without ${settingName} must stop and name it`);
+}
+
+const build = exportBundles(BUILD_SETTINGS);
+if (build.status !== 0) throw new Error(`expo export failed:\n${build.stdout}${build.stderr}`);
 for (const platform of PLATFORMS) {
   const sources = listOwnSources(platform);
   const leaked = sources.filter((source) => /^\/?(dev|tests|server)\//.test(source));
