@@ -8,12 +8,14 @@ const buildSettingsSchema = z.object({
 
 /** Adds the build settings to app.json. A release build stops if one is missing. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { STALO_SCAN_URL = '', STALO_REPORT_ADDRESS = '', NODE_ENV, EAS_BUILD } = process.env;
-  const isReleaseBuild = NODE_ENV === 'production' || EAS_BUILD === 'true';
-  const { error } = buildSettingsSchema.safeParse(process.env);
+  const isReleaseBuild = process.env.NODE_ENV === 'production' || process.env.EAS_BUILD === 'true';
+  const { data, error } = buildSettingsSchema.safeParse(process.env);
   if (isReleaseBuild && error) {
     const problems = error.issues.map(({ path, message }) => `${path.join('')} ${message}`);
     throw new Error(`Missing or invalid build settings: ${problems.join('; ')}`);
   }
-  return { ...config, extra: { ...config.extra, scanUrl: STALO_SCAN_URL, reportAddress: STALO_REPORT_ADDRESS } };
+  return {
+    ...config,
+    extra: { ...config.extra, scanUrl: data?.STALO_SCAN_URL, reportAddress: data?.STALO_REPORT_ADDRESS },
+  };
 }

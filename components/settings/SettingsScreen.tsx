@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import { BackupSettings } from '../backup/BackupSettings';
@@ -23,6 +24,12 @@ export function SettingsScreen(): ReactElement {
       <MeasuringSettings />
       <DisplaySettings />
       <Card>
+        <ListRow
+          icon={Shield}
+          hasChevron
+          title={translate('privacy.title')}
+          onPress={() => router.navigate('/privacy')}
+        />
         <ListRow icon={Info} hasChevron title={translate('settings.about')} onPress={() => router.navigate('/about')} />
       </Card>
       <ReportProblemButton topic="General" />

@@ -6,6 +6,7 @@ import * as deliveries from './deliveries';
 import * as library from './library';
 import * as lists from './lists';
 import * as plates from './plates';
+import * as privacy from './privacy';
 import * as projects from './projects';
 import * as requests from './requests';
 import * as scan from './scan';
@@ -24,6 +25,7 @@ export const MESSAGES = {
   ...library,
   ...lists,
   ...plates,
+  ...privacy,
   ...projects,
   ...requests,
   ...scan,
