@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { useLocale } from '@/contexts/SettingsContext';
 import { useProjectSummaries } from '@/hooks/projects/useProjects';
 import { useSheet } from '@/hooks/useSheet';
 import type { ProjectSummary } from '@/lib/projects';
-import { Button, EmptyState, IconButton, ListRow, QueryView, Screen, SwipeToDelete, VirtualList } from '../ui';
+import { Button, EmptyState, IconButton, ListRow, QueryView, Row, Screen, SwipeToDelete, VirtualList } from '../ui';
 import { ProjectSheet } from './ProjectSheet';
 import { useDeleteProject } from './useDeleteProject';
 
@@ -45,7 +46,16 @@ export function ProjectListScreen(): ReactElement {
       isTab
       layout="fill"
       title={translate('tabs.projects')}
-      footer={<Button variant="primary" icon={Plus} label={translate('projects.create')} onPress={createSheet.open} />}
+      footer={
+        <Row>
+          <Button
+            icon={ClipboardPaste}
+            label={translate('projects.importList')}
+            onPress={() => router.navigate('/import')}
+          />
+          <Button variant="primary" icon={Plus} label={translate('projects.create')} onPress={createSheet.open} />
+        </Row>
+      }
     >
       <QueryView query={summaries}>
         {(projects) => (

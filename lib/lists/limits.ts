@@ -3,7 +3,13 @@ import { UserError } from '../i18n/userError';
 const BYTES_PER_MB = 1024 * 1024;
 
 /** `maxRowCount` leaves room for titles, headers and totals around `maxLineCount` lines. */
-export const LIST_LIMITS = { maxLineCount: 10_000, maxRowCount: 12_000, maxSizeMb: 10, maxNoteLength: 400 };
+export const LIST_LIMITS = {
+  maxLineCount: 10_000,
+  maxRowCount: 12_000,
+  maxColumnCount: 100,
+  maxSizeMb: 10,
+  maxNoteLength: 400,
+};
 
 export function assertListSize(sizeBytes: number): void {
   const { maxSizeMb } = LIST_LIMITS;

@@ -1,6 +1,6 @@
 import { type Profile, readGrade } from '../profiles';
 import { doEndCutsFit, hasMitre, SQUARE_END_CUTS } from '../projects/endCuts';
-import { LINE_LIMITS } from '../projects/line';
+import { LINE_LIMITS, type LineInput } from '../projects/line';
 import { type LengthUnit, MM_PER_M, type ParseError, parseLengthMm } from '../units';
 import type { LineFields, Problem, ProblemCode, RowReading, SourceRow } from './model';
 import { parseEndCuts, parseQuantity } from './values';
@@ -72,4 +72,11 @@ export function readRow({ rowNumber, sourceText, skipReason, fields }: SourceRow
     endCuts: endCuts ?? SQUARE_END_CUTS,
     problems: skipReason ? [] : problems.concat(fields.splitProblems),
   };
+}
+
+/** Returns null for a row that is skipped or has a problem. */
+export function toLineInput(row: RowReading): LineInput | null {
+  const { skipReason, problems, profile, lengthMm, quantity, gradeCode, mark, endCuts } = row;
+  if (skipReason || problems.length > 0 || !profile || !lengthMm || !quantity || !gradeCode) return null;
+  return { profileId: profile.id, lengthMm, quantity, gradeCode, mark, endCuts };
 }

@@ -12,6 +12,7 @@ import { createNameReader, type NameReader } from './nameReader';
 import { splitNote } from './notes/splitNote';
 import { findSections, hasSeveralValues, type Section } from './tables/sections';
 import { splitTableRow } from './tables/splitTableRow';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export type SourceList = { rows: SourceRow[]; inference: ColumnInference | null };
 
@@ -109,7 +110,7 @@ export async function splitRowsInBatches(
   let step = batches.next();
   while (!step.done) {
     onProgress(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     step = batches.next();
   }
   return step.value;

@@ -41,3 +41,8 @@ export function parseEndCuts(text: string): EndCuts | null {
   const isInRange = [start, end].every(({ angleDeg }) => Math.abs(angleDeg) <= LINE_LIMITS.maxSawAngleDeg);
   return isInRange ? [start, end] : null;
 }
+
+/** Writes a number so that it reads back exactly: "333.375" would be taken for thousands, "333.3750" is not. */
+export function formatNumberCell(value: number): string {
+  return String(value).replace(/^\d{1,3}\.\d{3}$/, '$&0');
+}

@@ -1,4 +1,5 @@
 import type { LengthUnit } from '../../units';
+import { LIST_LIMITS } from '../limits';
 import type { ColumnInference, NumberColumns, ReadOptions } from '../model';
 import type { NameReader } from '../nameReader';
 import { type ColumnRole, type HeaderCell, readHeaderCell } from './header';
@@ -27,8 +28,6 @@ export type TableLayout = NumberColumns & {
   isPlateTable: boolean;
   inference: ColumnInference | null;
 };
-
-const MAX_COLUMN_COUNT = 100;
 
 /** The columns that have one of `roles`, in the order of `roles`. */
 function findColumns(header: HeaderCell[], ...roles: (ColumnRole | null)[]): number[] {
@@ -69,7 +68,7 @@ export function createLayout(
   options: ReadOptions,
 ): TableLayout {
   const columnCount = Math.min(
-    MAX_COLUMN_COUNT,
+    LIST_LIMITS.maxColumnCount,
     namedHeader?.length ?? Math.max(0, ...sampleRows.map((cells) => cells.length)),
   );
   const header = Array.from({ length: columnCount }, (_, index) => namedHeader?.[index] ?? { role: null, unit: null });

@@ -1,0 +1,58 @@
+import { useMemo, useState } from 'react';
+import { useSettings } from '@/contexts/SettingsContext';
+import type { RowReading, SourceRow } from '@/lib/lists';
+import { readRow } from '@/lib/lists/readRow';
+import {
+  applyCorrection,
+  type Corrections,
+  deriveCorrections,
+  mergeCorrections,
+  type ReviewSummary,
+  summarizeReview,
+} from '@/lib/lists/review';
+import type { LineInput } from '@/lib/projects';
+import type { LengthUnit } from '@/lib/units';
+
+export type ListReview = {
+  /** With the user's corrections applied. */
+  rows: RowReading[];
+  summary: ReviewSummary;
+  hasCorrections: boolean;
+  hasBareLengths: boolean;
+  bareUnit: LengthUnit;
+  setBareUnit: (unit: LengthUnit) => void;
+  correctRow: (index: number, line: LineInput, appliesToSimilarRows: boolean) => void;
+  excludeRows: (indexes: number[]) => void;
+};
+
+export function useListReview(sourceRows: SourceRow[]): ListReview {
+  const { units } = useSettings();
+  const [bareUnit, setBareUnit] = useState<LengthUnit>(units === 'imperial' ? 'in' : 'mm');
+  const [corrections, setCorrections] = useState<Corrections>(new Map());
+  const readings = useMemo(() => sourceRows.map((row) => readRow(row, bareUnit)), [sourceRows, bareUnit]);
+  const rows = useMemo(
+    () => readings.map((row, index) => applyCorrection(row, corrections.get(index), bareUnit)),
+    [readings, corrections, bareUnit],
+  );
+  const summary = useMemo(() => summarizeReview(rows), [rows]);
+
+  return {
+    rows,
+    summary,
+    hasCorrections: corrections.size > 0,
+    hasBareLengths: readings.some(({ hasBareLength, skipReason }) => hasBareLength && !skipReason),
+    bareUnit,
+    setBareUnit,
+    correctRow: (index, line, appliesToSimilarRows) => {
+      const derived = appliesToSimilarRows ? deriveCorrections(rows, index, line) : [];
+      setCorrections((current) => mergeCorrections(current, [...derived, [index, { line, isExcluded: false }]]));
+    },
+    excludeRows: (indexes) =>
+      setCorrections((current) =>
+        mergeCorrections(
+          current,
+          indexes.map((index) => [index, { isExcluded: true }]),
+        ),
+      ),
+  };
+}

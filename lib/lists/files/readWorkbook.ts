@@ -1,0 +1,61 @@
+import { type CellObject, read, type WorkSheet } from '@e965/xlsx';
+import { Unzip, UnzipInflate } from 'fflate';
+import { UserError } from '../../i18n/userError';
+import { assertListSize, LIST_LIMITS } from '../limits';
+import { formatNumberCell } from '../values';
+import type { Sheet } from './loadSheets';
+
+/** Deflate expands at most about 1000 times, so one chunk overshoots the size limit by 4 MB at most. */
+const CHUNK_SIZE_BYTES = 4096;
+
+/** Counts the bytes as they unpack, since the sizes that an archive declares can be wrong. */
+function assertUnpackedSize(bytes: Uint8Array): void {
+  let unpackedBytes = 0;
+  const unzip = new Unzip((entry) => {
+    assertListSize(unpackedBytes + (entry.originalSize ?? 0));
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      unpackedBytes += chunk.length;
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let start = 0; start < bytes.length; start += CHUNK_SIZE_BYTES) {
+    const end = start + CHUNK_SIZE_BYTES;
+    unzip.push(bytes.subarray(start, end), end >= bytes.length);
+    assertListSize(unpackedBytes);
+  }
+}
+
+function formatCell(cell: CellObject | undefined): string {
+  // The value of an error cell is a numeric code, which must not pass for a length.
+  if (cell?.t === 'e') return '#ERROR';
+  return typeof cell?.v === 'number' ? formatNumberCell(cell.v) : String(cell?.v ?? '');
+}
+
+function listRows(sheet: WorkSheet): string[][] {
+  const cellRows: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
+  const rows = Array.from(cellRows, (cells = []) => Array.from(cells.slice(0, LIST_LIMITS.maxColumnCount), formatCell));
+  // A cell that is merged downwards holds for each of its rows.
+  for (const { s: first, e: last } of sheet['!merges'] ?? []) {
+    const text = rows[first.r]?.[first.c];
+    for (const cells of rows.slice(first.r + 1, last.r + 1)) {
+      if (text && first.c < cells.length) cells[first.c] = text;
+    }
+  }
+  return rows;
+}
+
+/** The visible sheets of an XLSX file. */
+export function readWorkbook(bytes: Uint8Array, fileName: string): Sheet[] {
+  try {
+    assertUnpackedSize(bytes);
+    const workbook = read(bytes, { type: 'array', dense: true, cellText: false, cellHTML: false, cellFormula: false });
+    return workbook.SheetNames.filter((_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden).map((name) => ({
+      name,
+      rows: listRows(workbook.Sheets[name] ?? {}),
+    }));
+  } catch (error) {
+    throw error instanceof UserError ? error : new UserError('lists.unsupportedFile', { name: fileName });
+  }
+}

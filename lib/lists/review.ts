@@ -1,0 +1,91 @@
+import { getProfile, type Profile } from '../profiles';
+import type { LineInput } from '../projects';
+import { computeLineMassKg } from '../projects/totals';
+import type { LengthUnit } from '../units';
+import type { RowReading } from './model';
+import { readRow, toLineInput } from './readRow';
+
+/** `line` is a row as the user saved it. `profile` and `gradeCode` were carried over from a row with the same text. */
+export type Correction = { line?: LineInput; profile?: Profile; gradeCode?: string; isExcluded?: boolean };
+/** By index in the list of rows. */
+export type Corrections = ReadonlyMap<number, Correction>;
+
+export type ReviewSummary = {
+  /** The rows that are ready to add. */
+  lines: LineInput[];
+  massKg: number;
+  pieceCount: number;
+  problemIndexes: number[];
+  skippedIndexes: number[];
+};
+
+export function applyCorrection(row: RowReading, correction: Correction | undefined, bareUnit: LengthUnit): RowReading {
+  if (!correction) return row;
+  const { line, profile, gradeCode, isExcluded } = correction;
+  const skipReason = isExcluded ? 'excluded' : null;
+  if (line) {
+    const { profileId, ...values } = line;
+    const assumptions = { isGradeAssumed: false, isQuantityAssumed: false };
+    return { ...row, ...values, ...assumptions, skipReason, profile: getProfile(profileId), problems: [] };
+  }
+  const nameReading = profile ? ({ status: 'found', profile } as const) : row.fields.nameReading;
+  const fields = { ...row.fields, nameReading, gradeText: gradeCode ?? row.fields.gradeText };
+  return readRow({ ...row, skipReason, fields }, bareUnit);
+}
+
+function hasSameUnknownName(row: RowReading, other: RowReading): boolean {
+  // Blank names are the same only under the same profile, which is their candidate.
+  const isSameText =
+    row.fields.designation === other.fields.designation && row.candidates[0]?.id === other.candidates[0]?.id;
+  return !row.profile && !other.profile && isSameText;
+}
+
+function hasSameUnknownGrade(row: RowReading, other: RowReading): boolean {
+  return row.profile !== null && !row.gradeCode && !other.gradeCode && row.fields.gradeText === other.fields.gradeText;
+}
+
+/** What the correction of `rows[index]` to `line` implies for other rows with the same unknown name or grade. */
+export function deriveCorrections(rows: RowReading[], index: number, line: LineInput): Corrections {
+  const row = rows[index];
+  const corrections = new Map<number, Correction>();
+  for (const otherIndex of listSimilarIndexes(rows, index)) {
+    const other = rows[otherIndex];
+    if (!row || !other) continue;
+    corrections.set(otherIndex, {
+      ...(hasSameUnknownName(row, other) && { profile: getProfile(line.profileId) }),
+      ...(hasSameUnknownGrade(row, other) && { gradeCode: line.gradeCode }),
+    });
+  }
+  return corrections;
+}
+
+/** The other lines with the same unknown name or grade as `rows[index]`. */
+export function listSimilarIndexes(rows: RowReading[], index: number): number[] {
+  const row = rows[index];
+  if (!row) return [];
+  return rows.flatMap((other, otherIndex) => {
+    const isSimilar = hasSameUnknownName(row, other) || hasSameUnknownGrade(row, other);
+    return isSimilar && otherIndex !== index && !other.skipReason ? [otherIndex] : [];
+  });
+}
+
+export function mergeCorrections(current: Corrections, changes: Iterable<readonly [number, Correction]>): Corrections {
+  const merged = new Map(current);
+  for (const [index, change] of changes) merged.set(index, { ...merged.get(index), ...change });
+  return merged;
+}
+
+export function summarizeReview(rows: RowReading[]): ReviewSummary {
+  const summary: ReviewSummary = { lines: [], massKg: 0, pieceCount: 0, problemIndexes: [], skippedIndexes: [] };
+  rows.forEach((row, index) => {
+    const line = toLineInput(row);
+    if (!line) {
+      (row.skipReason ? summary.skippedIndexes : summary.problemIndexes).push(index);
+      return;
+    }
+    summary.lines.push(line);
+    summary.massKg += computeLineMassKg(line);
+    summary.pieceCount += line.quantity;
+  });
+  return summary;
+}
