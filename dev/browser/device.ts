@@ -8,6 +8,8 @@ export const deviceSwitches = createStoredDevState('device', {
   hasMailAccount: true,
   hasPrinter: true,
   canCreatePdf: true,
+  reportsMailOutcome: true,
+  needsExplicitPages: false,
 });
 
 const files: FileStorage = {
@@ -19,6 +21,9 @@ const files: FileStorage = {
 };
 
 const printer: Printer = {
+  get needsExplicitPages() {
+    return deviceSwitches.get().needsExplicitPages;
+  },
   async createPdf(html) {
     if (!deviceSwitches.get().canCreatePdf) throw new Error('PDF creation is switched off in the dev panel');
     const response = await fetch('/__dev/pdf', {
@@ -56,7 +61,9 @@ export const browserDevice: Omit<DeviceServices, 'images' | 'reportAddress'> = {
   openUrl,
   async composeMail(mail) {
     if (!deviceSwitches.get().hasMailAccount) return 'unavailable';
-    return (await showInOutbox({ kind: 'mail', ...mail })) ? 'sent' : 'cancelled';
+    const isSent = await showInOutbox({ kind: 'mail', ...mail });
+    if (!deviceSwitches.get().reportsMailOutcome) return 'unknown';
+    return isSent ? 'sent' : 'cancelled';
   },
   async shareFile(file) {
     await showInOutbox({ kind: 'share', attachments: [file] });

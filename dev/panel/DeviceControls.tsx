@@ -8,6 +8,8 @@ const SWITCHES = [
   { name: 'hasMailAccount', label: 'Mail account' },
   { name: 'hasPrinter', label: 'Printer' },
   { name: 'canCreatePdf', label: 'PDF creation' },
+  { name: 'reportsMailOutcome', label: 'Mail reports its outcome (iOS)' },
+  { name: 'needsExplicitPages', label: 'Explicit PDF pages (iOS)' },
 ] as const;
 
 export function DeviceControls(): ReactNode {

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import { PAGE_MARGIN_MM, POINTS_PER_MM } from '../documents/page';
 import type { Printer } from '../services';
 import { writeOutgoingFile } from './files';
@@ -11,6 +12,7 @@ function toWholePoints(lengthMm: number): number {
 }
 
 export const systemPrinter: Printer = {
+  needsExplicitPages: Platform.OS === 'ios',
   async createPdf(html, { widthMm, heightMm }) {
     // iOS takes its margins from here, and Android from the document's @page rule.
     const margin = toWholePoints(PAGE_MARGIN_MM);

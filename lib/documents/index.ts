@@ -4,3 +4,4 @@ export * from './model';
 export * from './page';
 export * from './pdf';
 export * from './renderHtml';
+export * from './tableLayout';

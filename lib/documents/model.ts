@@ -8,7 +8,8 @@ import type { PageSize } from './page';
 export type Fact = { label: string; value: string };
 export type Party = { heading: string; name: string; lines: string[] };
 export type TableColumn = { heading: string; isNumeric?: boolean };
-export type TableCell = string | { text: string; note?: string; sketch?: Drawing };
+export type RichTableCell = { text: string; note?: string; sketch?: Drawing };
+export type TableCell = string | RichTableCell;
 export type TableBlock = { kind: 'table'; columns: TableColumn[]; rows: TableCell[][]; totals?: string[] };
 
 export type Block =
@@ -24,6 +25,8 @@ export type DocumentModel = {
   pageSize: PageSize;
   title: string;
   subtitle?: string;
+  /** Printed beside each page number, to identify a loose page. */
+  pageLabel?: string;
   /** A data: URI, since iOS drops local images from printed HTML. */
   logoDataUri?: string;
   blocks: Block[];

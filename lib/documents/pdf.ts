@@ -3,6 +3,7 @@ import type { OutgoingFile, Printer } from '../services';
 import { createFileName } from './fileName';
 import type { DocumentModel } from './model';
 import { PAGE_DIMENSIONS } from './page';
+import { paginateBlocks } from './paginate';
 import { renderDocumentHtml } from './renderHtml';
 
 export const PDF_MIME_TYPE = 'application/pdf';
@@ -12,7 +13,8 @@ export async function createDocumentPdf(
   document: DocumentModel,
   nameParts: string[],
 ): Promise<OutgoingFile> {
-  const bytes = await printer.createPdf(renderDocumentHtml(document), PAGE_DIMENSIONS[document.pageSize]).catch(() => {
+  const html = renderDocumentHtml(document, printer.needsExplicitPages ? paginateBlocks(document) : undefined);
+  const bytes = await printer.createPdf(html, PAGE_DIMENSIONS[document.pageSize]).catch(() => {
     throw new UserError('sharing.pdfFailed');
   });
   return { name: createFileName(nameParts, 'pdf'), mimeType: PDF_MIME_TYPE, bytes };

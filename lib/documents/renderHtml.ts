@@ -2,13 +2,20 @@ import escapeHtml from 'escape-html';
 import { getTranslator } from '../i18n';
 import type { Block, DocumentModel, Fact, Party, TableBlock, TableCell } from './model';
 import { renderSvg } from './renderSvg';
-import { renderStylesheet } from './stylesheet';
+import { renderPageNumberRule, renderStylesheet } from './stylesheet';
+import { MAX_UNBROKEN_WORD_LENGTH } from './tableLayout';
+
+const LONG_WORD_PATTERN = new RegExp(`\\S{${MAX_UNBROKEN_WORD_LENGTH + 1}}`);
+
+function renderCellText(text: string): string {
+  return LONG_WORD_PATTERN.test(text) ? `<span class="breakable">${escapeHtml(text)}</span>` : escapeHtml(text);
+}
 
 function renderCellContent(cell: TableCell): string {
-  if (typeof cell === 'string') return escapeHtml(cell);
+  if (typeof cell === 'string') return renderCellText(cell);
   const sketch = cell.sketch ? renderSvg(cell.sketch) : '';
-  const note = cell.note ? `<small>${escapeHtml(cell.note)}</small>` : '';
-  return sketch + escapeHtml(cell.text) + note;
+  const note = cell.note ? `<small>${renderCellText(cell.note)}</small>` : '';
+  return sketch + renderCellText(cell.text) + note;
 }
 
 function renderTable({ columns, rows, totals }: TableBlock): string {
@@ -56,22 +63,30 @@ function renderBlock(block: Block): string {
   }
 }
 
-/** The only place that writes HTML, so the only place that must escape users' text. */
-export function renderDocumentHtml({
-  language,
-  pageSize,
-  title,
-  subtitle = '',
-  logoDataUri,
-  blocks,
-}: DocumentModel): string {
+/** WebKit has no page margin boxes, so a continuation page starts with its label and number. */
+function renderPages(pages: Block[][], pageLabel = ''): string {
+  return pages
+    .map((blocks, index) => {
+      const pageStart = `<div class="page-start note"><span>${escapeHtml(pageLabel)}</span>${index + 1} / ${pages.length}</div>`;
+      return (index === 0 ? '' : pageStart) + blocks.map(renderBlock).join('\n');
+    })
+    .join('\n');
+}
+
+/**
+ * The only place that writes HTML, so the only place that must escape users' text.
+ * Without `explicitPages`, the HTML engine breaks and numbers the pages.
+ */
+export function renderDocumentHtml(document: DocumentModel, explicitPages?: Block[][]): string {
+  const { language, pageSize, title, subtitle = '', pageLabel, logoDataUri, blocks } = document;
   const logo = logoDataUri ? `<img alt="" src="${escapeHtml(logoDataUri)}">` : '';
+  const stylesheet = renderStylesheet(pageSize) + (explicitPages ? '' : renderPageNumberRule(pageLabel));
   return `<!doctype html>
 <html lang="${escapeHtml(language)}">
-<head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${renderStylesheet(pageSize)}</style></head>
+<head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${stylesheet}</style></head>
 <body>
 <header><div><h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p></div>${logo}</header>
-${blocks.map(renderBlock).join('\n')}
+${renderPages(explicitPages ?? [blocks], pageLabel)}
 <footer class="note">${escapeHtml(getTranslator(language)('sharing.madeWith'))}</footer>
 </body>
 </html>`;

@@ -6,12 +6,12 @@ export type ReferenceCounter = { kind: RequestKind; year: number; nextNumber: nu
 
 const PREFIXES: Record<RequestKind, string> = { quote: 'Q', order: 'O' };
 
-function formatReference({ kind, year, nextNumber }: ReferenceCounter): string {
+export function formatReference({ kind, year, nextNumber }: ReferenceCounter): string {
   return `${PREFIXES[kind]}-${year}-${String(nextNumber).padStart(4, '0')}`;
 }
 
 /** Each year keeps its counter for ever, so a clock that is set back continues that year's numbers. */
-async function loadCurrentCounter({ db, getTimeMs }: Store, kind: RequestKind): Promise<ReferenceCounter> {
+export async function loadCurrentCounter({ db, getTimeMs }: Store, kind: RequestKind): Promise<ReferenceCounter> {
   const year = new Date(getTimeMs()).getFullYear();
   const counter = await db
     .selectFrom('referenceCounter')

@@ -15,6 +15,8 @@ export type OutgoingFile = { name: string; mimeType: string; bytes: Bytes };
 
 export type PageDimensions = { widthMm: number; heightMm: number };
 export type Printer = {
+  /** Set where the HTML engine cannot break a table across pages by itself. */
+  needsExplicitPages?: boolean;
   createPdf: (html: string, page: PageDimensions) => Promise<Bytes>;
   print: (pdf: OutgoingFile) => Promise<'printed' | 'cancelled' | 'unavailable'>;
 };

@@ -1,4 +1,4 @@
-import type { Language } from '../i18n';
+import type { Language, Translate } from '../i18n';
 import merchantRows from './merchants.json';
 import type { CountryCode, SupplierDetails } from './supplier';
 
@@ -29,6 +29,7 @@ export type MerchantFilter = { query?: string; countryCode?: CountryCode | null;
 
 const MERCHANTS = merchantRows as Merchant[];
 
+export const MERCHANT_COUNT = MERCHANTS.length;
 export const MERCHANT_COUNTRY_CODES: CountryCode[] = [...new Set(MERCHANTS.map(({ countryCode }) => countryCode))];
 
 /** "Klöckner", "Kloeckner" and "klockner" normalise to the same text. */
@@ -40,15 +41,24 @@ function normalizeSearchText(text: string): string {
     .replace(/([aou])e/g, '$1');
 }
 
-/** Each word of `query` must occur in the name, city or website. */
-export function searchMerchants({ query = '', countryCode, offer }: MerchantFilter = {}): Merchant[] {
+/** Each word of `query` must occur in the name, city or website. Merchants in `regionCode` come first. */
+export function searchMerchants(
+  { query = '', countryCode, offer }: MerchantFilter = {},
+  regionCode: string | null = null,
+): Merchant[] {
   const words = normalizeSearchText(query).split(/\s+/);
-  return MERCHANTS.filter((merchant) => {
+  const matches = MERCHANTS.filter((merchant) => {
     if (countryCode && merchant.countryCode !== countryCode) return false;
     if (offer && !merchant.offers.includes(offer)) return false;
     const searchText = normalizeSearchText(`${merchant.name} ${merchant.city} ${getWebsiteHost(merchant)}`);
     return words.every((word) => searchText.includes(word));
   });
+  const isLocal = (merchant: Merchant): boolean => merchant.countryCode === regionCode;
+  return [...matches.filter(isLocal), ...matches.filter((merchant) => !isLocal(merchant))];
+}
+
+export function formatMerchantLocation({ city, countryCode }: Merchant, translate: Translate): string {
+  return [city, translate(`country.${countryCode}`)].filter(Boolean).join(', ');
 }
 
 export function getWebsiteHost({ website }: Merchant): string {

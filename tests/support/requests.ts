@@ -30,6 +30,7 @@ export function createRequestInput(overrides: Partial<RequestInput> = {}): Reque
     supplier: TEST_SUPPLIER,
     terms: DEFAULT_TERMS,
     lines: [createLineInput()],
+    plates: [],
     ...overrides,
   };
 }

@@ -37,6 +37,7 @@ export const CREATE_REQUESTS: string[] = [
     issuedAtMs integer not null,
     massKg real not null,
     pieceCount integer not null,
+    listChecksum integer,
     priceAmount real check (priceAmount > 0),
     priceCurrencyCode text,
     supplierJson text not null check (json_valid(supplierJson)),

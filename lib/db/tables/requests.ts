@@ -34,6 +34,7 @@ export type RequestRow = {
   issuedAtMs: number;
   massKg: number;
   pieceCount: number;
+  listChecksum: number | null;
   priceAmount: number | null;
   priceCurrencyCode: string | null;
   supplierJson: string;

@@ -1,0 +1,1 @@
+export { PlateComposer as default } from '@/components/requests/composer/PlateComposer';

@@ -1,0 +1,3 @@
+export * from './projectDocument';
+export * from './requestDocument';
+export * from './requestMail';
