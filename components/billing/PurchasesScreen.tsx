@@ -8,6 +8,7 @@ import { type Entitlement, STORE_LINKS } from '@/lib/billing';
 import { Button, Card, Readout, Screen, Section, ValueRow } from '../ui';
 import { RestoreButton, UnlockButton } from './checkoutButtons';
 import { CheckoutStatus } from './CheckoutStatus';
+import { LegalLinks } from './LegalLinks';
 import { PackList } from './PackList';
 import { UnlockTerms } from './UnlockTerms';
 
@@ -52,8 +53,7 @@ export function PurchasesScreen({ entitlement }: { entitlement: Entitlement }): 
   const { translate } = useLocale();
   const { billing, openUrl } = useServices();
   const checkout = useCheckout();
-  const openLink = useAction('free', openUrl);
-  const { subscriptionsUrl, termsUrl } = STORE_LINKS[billing.storeName];
+  const openSubscriptions = useAction('free', () => openUrl(STORE_LINKS[billing.storeName].subscriptionsUrl));
   const isUnlocked = entitlement.status === 'unlocked';
   return (
     <Screen
@@ -74,13 +74,9 @@ export function PurchasesScreen({ entitlement }: { entitlement: Entitlement }): 
       <Section title={translate('billing.packs')}>
         <PackList entitlement={entitlement} checkout={checkout} />
         {entitlement.packTier === null ? null : (
-          <Button
-            icon={ExternalLink}
-            label={translate('billing.manage')}
-            onPress={() => openLink.run(subscriptionsUrl)}
-          />
+          <Button icon={ExternalLink} label={translate('billing.manage')} onPress={openSubscriptions.run} />
         )}
-        <Button variant="quiet" label={translate('billing.termsOfUse')} onPress={() => openLink.run(termsUrl)} />
+        <LegalLinks />
       </Section>
     </Screen>
   );

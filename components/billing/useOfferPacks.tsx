@@ -8,6 +8,7 @@ import { loadEntitlement } from '@/lib/billing';
 import { Button, DialogBody, QueryView, Row } from '../ui';
 import { RestoreButton } from './checkoutButtons';
 import { CheckoutStatus } from './CheckoutStatus';
+import { LegalLinks } from './LegalLinks';
 import { PackList } from './PackList';
 
 type PackOfferProps = { initialScansLeft: number; onClose: () => void };
@@ -36,6 +37,7 @@ function PackOffer({ initialScansLeft, onClose }: PackOfferProps): ReactElement 
       }
     >
       <QueryView query={query}>{(entitlement) => <PackList entitlement={entitlement} checkout={checkout} />}</QueryView>
+      <LegalLinks onNavigate={onClose} />
     </DialogBody>
   );
 }
