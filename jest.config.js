@@ -1,6 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 /** Packages that ship only ES modules or untranspiled source. */
-const ESM_PACKAGES = 'three|kysely|lucide|@gorhom|@shopify|@hookform|react-error-boundary|@exodus|jose';
+const ESM_PACKAGES = 'three|kysely|lucide|@gorhom|@shopify|@hookform|react-error-boundary|@exodus|jose|@peculiar';
 
 function createNodeProject(directory) {
   return {
@@ -37,7 +37,12 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  projects: [createNodeProject('lib'), createPhoneProject('ios'), createPhoneProject('android')],
+  projects: [
+    createNodeProject('lib'),
+    createNodeProject('server'),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
   // The first screen test of a run compiles the whole app.
   testTimeout: 240_000,
 };

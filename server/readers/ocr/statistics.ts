@@ -1,0 +1,4 @@
+/** Returns 0 for no values. */
+export function getMedian(values: number[]): number {
+  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
+}
