@@ -11,7 +11,7 @@ import {
 import { DrawingSvg } from '../drawing/DrawingView';
 import { ListRow, type ListRowProps, Text } from '../ui';
 
-const THUMBNAIL_SIZE = { widthPx: 40, heightPx: 40 };
+const THUMBNAIL_SIZE = { widthPx: 36, heightPx: 36 };
 
 export const PlateThumbnail = memo(function PlateThumbnail({ geometry }: { geometry: PlateGeometry }): ReactElement {
   return <DrawingSvg drawing={drawPlateThumbnail(geometry, THUMBNAIL_SIZE)} />;
@@ -21,14 +21,14 @@ type PlateRowProps = Pick<ListRowProps, 'accessory'> & { plate: SavedPlate; proj
 
 /** Opens the plate in the editor. */
 export function PlateRow({ plate, projectName, accessory }: PlateRowProps): ReactElement {
-  const { formatter } = useLocale();
+  const { translate, formatter } = useLocale();
   return (
     <ListRow
       testID="plate-row"
       leading={<PlateThumbnail geometry={plate.geometry} />}
       title={plate.name}
       value={formatter.formatQuantity(computePlateMassKg(plate), 'kg')}
-      valueCaption={`${plate.quantity} ×`}
+      valueCaption={translate('common.pieces', { count: plate.quantity })}
       accessory={accessory}
       onPress={() => router.push(`/tools/plate?plateId=${plate.id}`)}
     >

@@ -66,6 +66,10 @@ export function measureDepthMm(point: Point, boundary: Boundary): number {
   return boundary.containsPoint(point) ? distanceMm : -distanceMm;
 }
 
+export function listEdgeDistancesMm(point: Point, { edges }: Boundary): number[] {
+  return edges.map(({ shape }) => toFlattenPoint(point).distanceTo(shape)[0]);
+}
+
 /** The distance from each edge of `first` to the nearest edge of `second`; 0 where they touch or cross. */
 export function listEdgeGapsMm(first: Boundary, second: Boundary): number[] {
   return first.edges.map(({ shape, bounds }) => measureShapeGapMm(shape, bounds, second));

@@ -3,3 +3,4 @@ export * from './contour';
 export * from './measure';
 export * from './proximity';
 export * from './shapes';
+export * from './vectors';

@@ -15,6 +15,8 @@ type FeatureWebs = { edgeMm: number; neighborMm: number };
 
 /** The least distance from a bolt's centre to an edge, in hole diameters: EN 1993-1-8, table 3.3. */
 const BOLT_EDGE_FACTOR = 1.2;
+/** A larger hole, such as the bore of a flange, is assumed to take no bolt. */
+const MAX_BOLT_HOLE_MM = 70;
 
 function isBelow(valueMm: number, limitMm: number): boolean {
   return valueMm < limitMm - TOLERANCE_MM;
@@ -71,7 +73,7 @@ function listWarnings(feature: Feature, index: number, webs: FeatureWebs, thickn
   if (isBelow(getOpeningMm(feature), thicknessMm)) {
     warnings.push(createFeatureIssue(index, 'plateIssue.smallOpening', { min: thicknessMm }));
   }
-  if ('diameterMm' in feature) {
+  if ('diameterMm' in feature && feature.diameterMm <= MAX_BOLT_HOLE_MM) {
     const distance = webs.edgeMm + feature.diameterMm / 2;
     const min = BOLT_EDGE_FACTOR * feature.diameterMm;
     if (isBelow(distance, min)) warnings.push(createFeatureIssue(index, 'plateIssue.boltNearEdge', { distance, min }));

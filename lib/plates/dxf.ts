@@ -1,7 +1,8 @@
 import { createFileName } from '../documents/fileName';
 import { type Contour, getBoundsCenter, measureBounds, ORIGIN, type Point } from '../geometry';
+import { UserError } from '../i18n/userError';
 import type { OutgoingFile } from '../services';
-import { requireValidLayout } from './inspectPlate';
+import { inspectPlate } from './inspectPlate';
 import type { PlateLayout } from './layout';
 import type { PlateGeometry } from './model';
 import type { PlateInput } from './savedPlate';
@@ -72,7 +73,8 @@ function writeEntities({ geometry, outline, bounds, cuts, notches }: PlateLayout
 
 /** ASCII DXF R12, in mm at 1:1. Throws a UserError if the plate is blocked. */
 export function plateToDxf(plate: PlateGeometry): string {
-  const layout = requireValidLayout(plate);
+  const { layout, issues } = inspectPlate(plate);
+  if (!layout || issues.length > 0) throw new UserError('plates.blocked');
   const groups: Group[] = [
     ...writeSection('HEADER', writeHeader(layout)),
     ...writeSection('ENTITIES', writeEntities(layout)),
@@ -84,11 +86,14 @@ export function plateToDxf(plate: PlateGeometry): string {
 }
 
 /** Named like "Base-plate_t20_S235JR_4x_mm.dxf", since a reader of R12 may ignore $INSUNITS. */
-export function createPlateDxfFile({ name, gradeCode, quantity, geometry }: PlateInput, namePrefix = ''): OutgoingFile {
-  const nameParts = [namePrefix, name, `t${formatReal(geometry.thicknessMm)}`, gradeCode, `${quantity}x`, 'mm'];
-  return {
-    name: createFileName(nameParts, 'dxf'),
-    mimeType: DXF_MIME_TYPE,
-    bytes: new TextEncoder().encode(plateToDxf(geometry)),
-  };
+export function createDxfFileName({ name, gradeCode, quantity, geometry }: PlateInput, namePrefix = ''): string {
+  return createFileName(
+    [namePrefix, name, `t${formatReal(geometry.thicknessMm)}`, gradeCode, `${quantity}x`, 'mm'],
+    'dxf',
+  );
+}
+
+export function createPlateDxfFile(plate: PlateInput, namePrefix?: string): OutgoingFile {
+  const bytes = new TextEncoder().encode(plateToDxf(plate.geometry));
+  return { name: createDxfFileName(plate, namePrefix), mimeType: DXF_MIME_TYPE, bytes };
 }

@@ -1,4 +1,3 @@
-import { UserError } from '../i18n/userError';
 import { checkClearances, type Clearances } from './clearances';
 import { convertSchemaIssue, findFeatureLimitIssue } from './issues';
 import { layOutPlate, type PlateLayout } from './layout';
@@ -15,11 +14,4 @@ export function inspectPlate(geometry: PlateGeometry): PlateInspection {
   if (!parsed.success) return { ...unmeasured, issues: parsed.error.issues.map(convertSchemaIssue) };
   const { layout, issues } = layOutPlate(parsed.data);
   return issues.length > 0 ? { ...unmeasured, layout, issues } : { ...checkClearances(layout), layout };
-}
-
-/** The precondition of every save and export. Throws a UserError if the plate is blocked. */
-export function requireValidLayout(geometry: PlateGeometry): PlateLayout {
-  const { layout, issues } = inspectPlate(geometry);
-  if (!layout || issues.length > 0) throw new UserError('plates.blocked');
-  return layout;
 }

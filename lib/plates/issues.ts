@@ -9,11 +9,6 @@ export function getFeaturePath(featureIndex: number): string {
   return `features.${featureIndex}`;
 }
 
-/** Whether `path` equals `parentPath` or names one of its descendants. */
-export function isWithinPath(path: string, parentPath: string): boolean {
-  return path === parentPath || path.startsWith(`${parentPath}.`);
-}
-
 export function createFeatureIssue(
   featureIndex: number,
   code: MessageKey,

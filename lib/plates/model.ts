@@ -8,6 +8,7 @@ export const PLATE_LIMITS = {
   /** Each hole of a pattern counts. */
   maxCutCount: 1000,
   maxNotchCount: 50,
+  minCornerCount: 3,
   maxCornerCount: 100,
   maxNameLength: 80,
   maxQuantity: 9999,
@@ -21,7 +22,7 @@ const angleSchema = z.number().check(z.minimum(-360), z.maximum(360));
 const countSchema = z.int().check(z.minimum(1), z.maximum(PLATE_LIMITS.maxCutCount));
 const pointsSchema = z
   .array(z.tuple([coordinateSchema, coordinateSchema]))
-  .check(z.minLength(3), z.maxLength(PLATE_LIMITS.maxCornerCount));
+  .check(z.minLength(PLATE_LIMITS.minCornerCount), z.maxLength(PLATE_LIMITS.maxCornerCount));
 const positionFields = { xMm: coordinateSchema, yMm: coordinateSchema };
 const boxFields = { widthMm: sizeSchema, heightMm: sizeSchema };
 
@@ -137,3 +138,9 @@ export type Outline = PlateGeometry['outline'];
 export type Feature = PlateGeometry['features'][number];
 export type Notch = Extract<Feature, { type: 'notch' }>;
 export type Coordinates = [xMm: number, yMm: number];
+
+type NumericKeys<Shape> = Shape extends unknown
+  ? { [Key in keyof Shape]: Shape[Key] extends number ? Key : never }[keyof Shape]
+  : never;
+/** The name of any number in a plate's geometry. */
+export type NumericField = NumericKeys<PlateGeometry | Outline | Feature>;

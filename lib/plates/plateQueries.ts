@@ -23,6 +23,11 @@ export async function findPlate({ db }: Store, plateId: string): Promise<SavedPl
   return row ? toSavedPlate(row) : null;
 }
 
+export async function findLastSavedPlate({ db }: Store): Promise<SavedPlate | null> {
+  const row = await db.selectFrom('plate').selectAll().orderBy('updatedAtMs', 'desc').limit(1).executeTakeFirst();
+  return row ? toSavedPlate(row) : null;
+}
+
 /** Most recently changed first. */
 export async function listPlates({ db }: Store): Promise<SavedPlate[]> {
   const rows = await db

@@ -1,8 +1,7 @@
 import { runTransaction, type Store } from '../db/store';
 import type { ProjectTarget } from '../projects/project';
 import { resolveProjectTarget, touchProject } from '../projects/projectRepository';
-import { measureLayout } from './checkPlate';
-import { requireValidLayout } from './inspectPlate';
+import { measureValidPlate } from './checkPlate';
 import { PLATE_LIMITS } from './model';
 import { toSavedPlate } from './plateQueries';
 import { type PlateInput, plateInputSchema, type SavedPlate } from './savedPlate';
@@ -30,7 +29,7 @@ export function savePlate(
   { plateId, target }: PlateDestination = {},
 ): Promise<SavedPlate> {
   return runTransaction(outerStore, async (store) => {
-    const { measures } = measureLayout(requireValidLayout(input.geometry));
+    const measures = measureValidPlate(input);
     const { geometry, ...details } = plateInputSchema.parse(input);
     const columns = {
       ...details,

@@ -3,10 +3,13 @@ import { findGrade, getGrade } from '../profiles/grades';
 import { type Formatter, MM_PER_M } from '../units';
 import { PLATE_LIMITS, plateGeometrySchema } from './model';
 
-export const plateInputSchema = z.object({
+export const plateDetailsSchema = z.object({
   name: z.string().check(z.trim(), z.minLength(1), z.maxLength(PLATE_LIMITS.maxNameLength)),
-  gradeCode: z.string().check(z.refine((code) => findGrade(code) !== undefined)),
   quantity: z.int().check(z.minimum(1), z.maximum(PLATE_LIMITS.maxQuantity)),
+});
+
+export const plateInputSchema = z.extend(plateDetailsSchema, {
+  gradeCode: z.string().check(z.refine((code) => findGrade(code) !== undefined)),
   geometry: plateGeometrySchema,
 });
 
@@ -17,6 +20,7 @@ export const savedPlateSchema = z.extend(plateInputSchema, {
   measures: z.object({ widthMm: z.number(), heightMm: z.number(), netAreaMm2: z.number(), cutLengthMm: z.number() }),
 });
 
+export type PlateDetails = z.infer<typeof plateDetailsSchema>;
 export type PlateInput = z.infer<typeof plateInputSchema>;
 /** Only a plate that passed the check is saved. */
 export type SavedPlate = z.infer<typeof savedPlateSchema>;
@@ -31,9 +35,9 @@ export function computePlateMassKg({ measures, geometry, gradeCode, quantity }: 
   return computeSheetMassKg(measures.netAreaMm2 * quantity, geometry.thicknessMm, getGrade(gradeCode).densityKgM3);
 }
 
-/** A dimension without its unit: "12.5", or "1 1/4" in inches. */
+/** A dimension without its unit: "12.5", or "1 1/4" in inches. An empty field shows as "?". */
 export function formatDimension(lengthMm: number, formatter: Formatter): string {
-  return formatter.formatLengthInput(lengthMm, 'size');
+  return Number.isNaN(lengthMm) ? '?' : formatter.formatLengthInput(lengthMm, 'size');
 }
 
 /** Overall width, height and thickness: "300 × 200 × 10 mm". */

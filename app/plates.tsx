@@ -1,0 +1,1 @@
+export { PlateListScreen as default } from '@/components/plates/PlateListScreen';
