@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 import { useLocale, useSettings } from '@/contexts/SettingsContext';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import {
@@ -15,9 +15,7 @@ import { type EditorMode, PlateEditorScreen } from './PlateEditorScreen';
 
 function SavedPlateEditor({ plateId }: { plateId: string }): ReactElement {
   const { translate } = useLocale();
-  // The editor copies the plate once, so it must not start from a cached, older version.
-  const mountId = useId();
-  const query = useStoreQuery(['editedPlate', plateId, mountId], (store) => findPlate(store, plateId));
+  const query = useStoreQuery(['editedPlate', plateId], (store) => findPlate(store, plateId));
   return (
     <QueryScreen title={translate('plates.sizesTitle')} query={query}>
       {(plate) => (
@@ -34,8 +32,7 @@ function SavedPlateEditor({ plateId }: { plateId: string }): ReactElement {
 function NewPlateEditor({ mode, parameters }: { mode: EditorMode; parameters: PlateLinkParameters }): ReactElement {
   const { translate } = useLocale();
   const settings = useSettings();
-  const mountId = useId();
-  const query = useStoreQuery(['lastSavedPlate', mountId], async (store) => ({
+  const query = useStoreQuery(['lastSavedPlate'], async (store) => ({
     lastPlate: await findLastSavedPlate(store),
   }));
   return (

@@ -29,6 +29,8 @@ type Side = Point[];
 
 /** The deviation from a straight line that makes a corner: a fraction of the diagonal, within a range. */
 const CORNER_DEVIATION = { fraction: 0.04, minPx: 6, maxPx: 12 };
+/** How far a stroke may cut a corner, in corner deviations. */
+const ROUNDING_TOLERANCE_FACTOR = 1.3;
 const MIN_TURN_DEG = 22;
 const MIN_SIDE_PX = 15;
 /** The fraction at each end of a side that curves into the corner. */
@@ -113,7 +115,7 @@ export function fitPolygon(ring: Stroke, gridMm: number, pxPerMm: number): Polyg
   const drawnSides = splitAtCorners(ring, toleranceMm).filter(
     (side) => measureVectorMm(getChord(side)) * pxPerMm >= MIN_SIDE_PX,
   );
-  const sides = dropRoundedCorners(mergeShallowTurns(drawnSides), toleranceMm);
+  const sides = dropRoundedCorners(mergeShallowTurns(drawnSides), ROUNDING_TOLERANCE_FACTOR * toleranceMm);
   if (sides.length < 3) return { corners: [], sideCount: sides.length, errorMm: Infinity };
 
   const lines = sides.map((side) => snapSide(side, gridMm, pxPerMm));

@@ -26,14 +26,13 @@ const MAX_CIRCLE_ASPECT_RATIO = 1.6;
 const MAX_CIRCLE_ERROR = 0.045;
 /** A fingertip cannot draw corners on a smaller loop. */
 const MIN_POLYGON_DIAMETER_PX = 36;
-/** A polygon with this many sides approximates any circle, so its smaller error means nothing. */
-const CIRCLE_SIDE_COUNT = 7;
 
 function isRound(ellipse: EllipseFit, polygon: PolygonFit, pxPerMm: number): boolean {
   if (!(ellipse.aspectRatio < MAX_CIRCLE_ASPECT_RATIO)) return false;
   if (ellipse.meanDiameterMm * pxPerMm < MIN_POLYGON_DIAMETER_PX) return true;
   if (ellipse.errorMm > MAX_CIRCLE_ERROR * ellipse.meanDiameterMm) return false;
-  return polygon.sideCount >= CIRCLE_SIDE_COUNT || ellipse.errorMm < polygon.errorMm;
+  // A polygon's error on a circle falls with the square of its side count, so it is normalised to four sides.
+  return ellipse.errorMm < polygon.errorMm * Math.max(1, polygon.sideCount / 4) ** 2;
 }
 
 /** Positions are snapped to the grid; a circle's diameter is not. */
