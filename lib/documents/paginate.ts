@@ -18,7 +18,7 @@ const HEADING_TEXT_SCALE = 1.2;
 const HEADER_HEIGHT_PX = 125;
 const PAGE_NUMBER_HEIGHT_PX = 24;
 const FOOTER_HEIGHT_PX = 48;
-const CELL_PADDING_PX = { horizontal: 15, vertical: 13 };
+const CELL_PADDING_PX = { horizontal: 15, vertical: 10 };
 const FACT_PADDING_PX = 6;
 const FACT_LABEL_FRACTION = 0.32;
 

@@ -41,8 +41,8 @@ th, td { text-align: left; vertical-align: top; }
 .facts td { padding: 0.7mm 0; white-space: pre-line; }
 .lines { overflow-wrap: normal; }
 .breakable { overflow-wrap: anywhere; }
-.lines th { padding: 1.5mm 2mm; font-size: 8.5pt; background: #EFEEEA; border-bottom: 0.75pt solid ${ink}; }
-.lines td { padding: 1.5mm 2mm; border-bottom: 0.5pt solid #D0D0CC; }
+.lines th { padding: 1.1mm 2mm; font-size: 8.5pt; background: #EFEEEA; border-bottom: 0.75pt solid ${ink}; }
+.lines td { padding: 1.1mm 2mm; border-bottom: 0.5pt solid #D0D0CC; }
 .lines .number { text-align: right; }
 .lines td.number { white-space: nowrap; }
 .lines .totals td { font-weight: bold; border-top: 1.5pt solid ${ink}; border-bottom: none; }

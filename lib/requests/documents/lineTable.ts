@@ -7,6 +7,7 @@ import type { RequestLine } from '../items';
 import { createItemTable, type ItemColumn } from './itemTable';
 
 const SKETCH_SIZE = { widthPx: 56, heightPx: 14 };
+const NO_BREAK_SPACE = '\u00a0';
 const IMPERIAL_RESOLUTION_MM = MM_PER_INCH / 16;
 const MAX_UNSTATED_ROUNDING_MM = 0.05;
 
@@ -40,7 +41,8 @@ function createLengthCell(lengthMm: number, { formatter }: DocumentLocale): Tabl
 
 function createEndCutsCell(endCuts: EndCuts, { translate, formatter }: DocumentLocale): TableCell {
   if (!hasMitre(endCuts)) return translate('projects.squareCuts');
-  return { text: formatEndCuts(endCuts, formatter), sketch: drawEndCuts(endCuts, SKETCH_SIZE) };
+  const text = formatEndCuts(endCuts, formatter).replaceAll(' ', NO_BREAK_SPACE);
+  return { text, sketch: drawEndCuts(endCuts, SKETCH_SIZE) };
 }
 
 /** A table of whole bars has no columns for marks and end cuts. */
