@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Block, Fact, Party, TableBlock } from '@/lib/documents';
+import type { Drawing } from '@/lib/drawing';
 import { DrawingSvg } from '../drawing/DrawingView';
 import { Banner, Column, Row, SPACE, Text } from '../ui';
 
@@ -31,6 +32,18 @@ function renderParty({ heading, name, lines }: Party): ReactElement {
   );
 }
 
+/** A document's drawing has a fixed size, so it is scaled down to fit the screen. */
+function FittedDrawing({ drawing }: { drawing: Drawing }): ReactElement {
+  const scale = Math.min(1, (useWindowDimensions().width - 2 * SPACE.lg) / drawing.widthPx);
+  return (
+    <View style={[styles.drawing, { height: drawing.heightPx * scale }]}>
+      <View style={{ transform: [{ scale }] }}>
+        <DrawingSvg drawing={drawing} />
+      </View>
+    </View>
+  );
+}
+
 function renderBlockContent(block: PlainBlock): ReactElement {
   switch (block.kind) {
     case 'heading':
@@ -57,9 +70,7 @@ function renderBlockContent(block: PlainBlock): ReactElement {
       return (
         <>
           <Text variant="label">{block.caption}</Text>
-          <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.drawing}>
-            <DrawingSvg drawing={block.drawing} />
-          </ScrollView>
+          <FittedDrawing drawing={block.drawing} />
         </>
       );
   }
@@ -74,5 +85,5 @@ const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: SPACE.sm },
   factLabel: { flex: 2 },
   factValue: { flex: 3 },
-  drawing: { flexGrow: 1, justifyContent: 'center' },
+  drawing: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -19,7 +19,8 @@ export function ProjectRequests({ projectId }: { projectId: string }): ReactNode
         <ListRow
           icon={Files}
           hasChevron
-          title={translate('requests.showAll', { count: requests.length })}
+          title={translate('requests.title')}
+          value={String(requests.length)}
           onPress={() => router.navigate(`/project/${projectId}/requests`)}
         />
       ) : null}

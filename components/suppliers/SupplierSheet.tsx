@@ -82,7 +82,7 @@ function SupplierForm({ supplier, guideDetails, onSaved, ...sheetControl }: Supp
         {...contactOptions.email}
         hint={guideDetails?.email === '' ? translate('guide.emailMissing') : undefined}
       />
-      <Row>
+      <Row minCellWidth={160}>
         <Controller
           control={control}
           name="countryCode"

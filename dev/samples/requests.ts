@@ -1,4 +1,4 @@
-import { Asset } from 'expo-asset';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { Store } from '@/lib/db';
 import { loadProjectContents, type Project } from '@/lib/projects';
 import {
@@ -10,9 +10,9 @@ import {
   setRequestPrice,
   type SupplierRequest,
 } from '@/lib/requests';
-import { type Company, LOGO_IMAGE_OPTIONS, saveCompany, saveLogo, saveSupplier, type Supplier } from '@/lib/suppliers';
+import { type Company, saveCompany, saveLogo, saveSupplier, type Supplier } from '@/lib/suppliers';
 import type { SampleContext } from './context';
-import logoModule from './logo.png';
+import logo from './logo.json';
 
 // All of these firms are invented.
 const COMPANY: Company = {
@@ -48,8 +48,7 @@ async function createSampleRequest(
 
 export async function loadSampleRequests({ store, device, projects }: SampleContext): Promise<void> {
   await saveCompany(store, COMPANY);
-  const logo = await Asset.fromModule(logoModule as number).downloadAsync();
-  await saveLogo(store, device.files, await device.images.encode(logo.localUri ?? logo.uri, LOGO_IMAGE_OPTIONS));
+  await saveLogo(store, device.files, fromBase64(logo.pngBase64));
 
   const dutchSupplier = await saveSupplier(store, {
     name: 'Staalhandel Voorbeeld',

@@ -8,7 +8,9 @@ import { composeMail } from './mail';
 import { systemPrinter } from './printer';
 
 async function shareFile(file: OutgoingFile): Promise<void> {
-  await shareAsync(writeOutgoingFile(file), { mimeType: file.mimeType, dialogTitle: file.name });
+  await shareAsync(writeOutgoingFile(file), { mimeType: file.mimeType, dialogTitle: file.name }).catch(() => {
+    throw new UserError('sharing.shareFailed');
+  });
 }
 
 async function openUrl(url: string): Promise<void> {

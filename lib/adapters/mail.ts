@@ -1,5 +1,6 @@
 import { composeAsync, isAvailableAsync, MailComposerStatus } from 'expo-mail-composer';
 import { Platform } from 'react-native';
+import { UserError } from '../i18n';
 import type { Mail, MailOutcome } from '../services';
 import { writeOutgoingFile } from './files';
 
@@ -17,6 +18,8 @@ export async function composeMail({ recipient, subject, body, attachments }: Mai
     subject,
     body,
     attachments: attachments.map(writeOutgoingFile),
+  }).catch(() => {
+    throw new UserError('sharing.mailFailed');
   });
   // Android reports "sent" even when the user cancels.
   return Platform.OS === 'ios' ? IOS_OUTCOMES[status] : 'unknown';

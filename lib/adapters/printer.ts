@@ -23,7 +23,10 @@ export const systemPrinter: Printer = {
       height: toWholePoints(heightMm),
       margins,
     });
-    return new File(uri).bytes();
+    const file = new File(uri);
+    const bytes = await file.bytes();
+    file.delete();
+    return bytes;
   },
   async print(pdf) {
     const uri = writeOutgoingFile(pdf);

@@ -1,14 +1,9 @@
-import * as z from 'zod/mini';
 import type { PurchaseList } from '../cutting';
 import type { SavedPlate } from '../plates/savedPlate';
-import { lineInputSchema, SQUARE_END_CUTS, summarizeByProfile, summarizePlate, sumTotals } from '../projects';
+import { type LineInput, SQUARE_END_CUTS, summarizeByProfile, summarizePlate, sumTotals } from '../projects';
 
-export const requestLineSchema = z.safeExtend(lineInputSchema, {
-  /** A stock length from the cutting plan, which the supplier does not cut. */
-  isWholeBar: z.optional(z.boolean()),
-});
-
-export type RequestLine = z.infer<typeof requestLineSchema>;
+/** A whole bar is a stock length from the cutting plan, which the supplier does not cut. */
+export type RequestLine = LineInput & { isWholeBar?: boolean };
 export type RequestItems = { lines: RequestLine[]; plates: SavedPlate[] };
 export type ItemTotals = { massKg: number; pieceCount: number };
 

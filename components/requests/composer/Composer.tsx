@@ -1,9 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type FieldErrors, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLocale, useSettings } from '@/contexts/SettingsContext';
-import { useToast } from '@/contexts/ToastContext';
 import { useSupply } from '@/hooks/requests/useSupply';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import {
@@ -17,6 +16,7 @@ import {
   loadComposerContext,
   type RequestContent,
 } from '@/lib/requests';
+import type { Supplier } from '@/lib/suppliers';
 import { QueryScreen, useLeaveGuard } from '../../ui';
 import { ComposerForm } from './ComposerForm';
 import { ComposerPreview } from './ComposerPreview';
@@ -26,8 +26,6 @@ type ComposerProps = { source: ComposerSource; header?: ReactNode };
 
 function ComposerSteps({ source, header, context }: ComposerProps & { context: ComposerContext }): ReactElement {
   const settings = useSettings();
-  const { translate } = useLocale();
-  const { showToast } = useToast();
   const { getTimeMs } = useServices();
   const supply = useSupply(source);
   const [previewContent, setPreviewContent] = useState<RequestContent | null>(null);
@@ -39,19 +37,14 @@ function ComposerSteps({ source, header, context }: ComposerProps & { context: C
   const hasTypedText = Boolean(remark || deliveryAddress);
   useLeaveGuard(hasTypedText && previewContent === null);
 
-  const openPreview = ({ supplierId, terms }: ComposerValues): void => {
-    const supplier = context.suppliers.find(({ id }) => id === supplierId);
-    if (!supplier || !supply.items) return;
+  const openPreview = (supplier: Supplier, { terms }: ComposerValues): void => {
+    if (!supply.items) return;
     setPreviewContent({
       ...createComposedInput({ ...source, ...supply.items }, supplier, terms),
       reference: getPreviewReference(source, context, supplier),
       issuedAtMs: getTimeMs(),
       company: context.company,
     });
-  };
-  // The supplier field cannot take the focus, so its error may be out of view.
-  const reportErrors = (errors: FieldErrors<ComposerValues>): void => {
-    if (errors.supplierId) showToast({ message: translate('requests.chooseSupplier') });
   };
 
   if (previewContent)
@@ -63,7 +56,7 @@ function ComposerSteps({ source, header, context }: ComposerProps & { context: C
       form={form}
       supply={supply}
       header={header}
-      onPreview={form.handleSubmit(openPreview, reportErrors)}
+      onPreview={(supplier) => form.handleSubmit((values) => openPreview(supplier, values))()}
     />
   );
 }

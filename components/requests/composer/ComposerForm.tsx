@@ -12,10 +12,11 @@ import {
   sumItems,
 } from '@/lib/requests';
 import type { Supplier } from '@/lib/suppliers';
-import { Banner, Button, NO_VALUE, Readout, Screen } from '../../ui';
-import { SupplierField } from './SupplierField';
+import { SupplierSheet } from '../../suppliers/SupplierSheet';
+import { Banner, Button, Column, NO_VALUE, PickerField, Readout, Screen, Text } from '../../ui';
 import { SupplyField } from './SupplyField';
 import { DocumentLocaleFields, OptionalTermsFields } from './termsFields';
+import { useSupplierPicker } from './useSupplierPicker';
 
 type ComposerFormProps = {
   source: ComposerSource;
@@ -23,7 +24,7 @@ type ComposerFormProps = {
   form: UseFormReturn<ComposerValues>;
   supply: Supply;
   header?: ReactNode;
-  onPreview: () => void;
+  onPreview: (supplier: Supplier) => void;
 };
 
 export function ComposerForm({ source, context, form, supply, header, onPreview }: ComposerFormProps): ReactElement {
@@ -37,6 +38,8 @@ export function ComposerForm({ source, context, form, supply, header, onPreview 
     form.setValue('terms.language', locale.language);
     form.setValue('terms.units', locale.units);
   };
+  const supplierPicker = useSupplierPicker(context.suppliers, selectSupplier);
+  const selectedSupplier = context.suppliers.find(({ id }) => id === supplierId.field.value);
   return (
     <Screen
       title={translate(`requests.${source.kind}`)}
@@ -50,22 +53,32 @@ export function ComposerForm({ source, context, form, supply, header, onPreview 
         />
       }
       footer={
-        <Button
-          variant="primary"
-          icon={Eye}
-          label={translate('requests.preview')}
-          isDisabled={!totals?.pieceCount}
-          onPress={onPreview}
-        />
+        selectedSupplier ? (
+          <Button
+            variant="primary"
+            icon={Eye}
+            label={translate('requests.preview')}
+            isDisabled={!totals?.pieceCount}
+            onPress={() => onPreview(selectedSupplier)}
+          />
+        ) : (
+          <Button variant="primary" label={translate('requests.chooseSupplier')} onPress={supplierPicker.open} />
+        )
       }
     >
       {header}
-      <SupplierField
-        suppliers={context.suppliers}
-        selectedId={supplierId.field.value}
-        isInvalid={supplierId.fieldState.invalid}
-        onSelect={selectSupplier}
-      />
+      <Column gap="xs">
+        <PickerField
+          label={translate('suppliers.supplier')}
+          text={selectedSupplier?.name ?? NO_VALUE}
+          onPress={supplierPicker.open}
+        />
+        {selectedSupplier ? (
+          <Text variant="caption" color="textMuted">
+            {selectedSupplier.email}
+          </Text>
+        ) : null}
+      </Column>
       <DocumentLocaleFields control={form.control} />
       {context.company.name === '' ? (
         <Banner tone="warning" message={translate('company.missing')}>
@@ -76,6 +89,7 @@ export function ComposerForm({ source, context, form, supply, header, onPreview 
         <SupplyField projectId={source.projectId} supply={supply} />
       ) : null}
       <OptionalTermsFields control={form.control} />
+      <SupplierSheet sheet={supplierPicker.newSupplierSheet} />
     </Screen>
   );
 }

@@ -51,13 +51,6 @@ export const requests = {
     fr: 'Choisir un fournisseur',
     es: 'Elija un proveedor',
   },
-  supplierRequired: {
-    en: 'Choose or add the supplier that this goes to.',
-    nl: 'Kies de leverancier waar dit naartoe gaat, of voeg er een toe.',
-    de: 'Wählen Sie den Empfänger oder legen Sie ihn an.',
-    fr: 'Choisissez ou ajoutez le fournisseur destinataire.',
-    es: 'Elija o añada el proveedor al que va dirigido.',
-  },
   supply: { en: 'Supply as', nl: 'Leveren als', de: 'Lieferform', fr: 'Fourniture', es: 'Suministro' },
   noPlan: {
     en: 'Whole bars come from the cutting plan. Make and save one first.',
@@ -274,13 +267,6 @@ export const requests = {
     de: 'DXF speichern und dann auf der Website des Händlers hochladen.',
     fr: 'Enregistrez le DXF, puis déposez-le sur le site du négociant.',
     es: 'Guarde el DXF y súbalo después al sitio del proveedor.',
-  },
-  showAll: {
-    en: 'All {{count}} quotes and orders',
-    nl: 'Alle {{count}} offertes en bestellingen',
-    de: 'Alle {{count}} Anfragen und Bestellungen',
-    fr: 'Les {{count}} devis et commandes',
-    es: 'Los {{count}} presupuestos y pedidos',
   },
 } satisfies Messages;
 

@@ -24,6 +24,20 @@ export const sharing = {
     fr: 'Le PDF n’a pas pu être créé. Rien n’est perdu ; réessayez.',
     es: 'No se ha podido crear el PDF. No se ha perdido nada; vuelva a intentarlo.',
   },
+  mailFailed: {
+    en: 'The mail was not sent. Nothing is lost; try again.',
+    nl: 'De mail is niet verstuurd. Er is niets verloren; probeer het opnieuw.',
+    de: 'Die E-Mail wurde nicht gesendet. Nichts ist verloren; versuchen Sie es erneut.',
+    fr: 'Le message n’a pas été envoyé. Rien n’est perdu ; réessayez.',
+    es: 'El correo no se ha enviado. No se ha perdido nada; vuelva a intentarlo.',
+  },
+  shareFailed: {
+    en: 'The file could not be shared. Nothing is lost; try again.',
+    nl: 'Het bestand kon niet worden gedeeld. Er is niets verloren; probeer het opnieuw.',
+    de: 'Die Datei konnte nicht geteilt werden. Nichts ist verloren; versuchen Sie es erneut.',
+    fr: 'Le fichier n’a pas pu être partagé. Rien n’est perdu ; réessayez.',
+    es: 'No se ha podido compartir el archivo. No se ha perdido nada; vuelva a intentarlo.',
+  },
   noAppForLink: {
     en: 'No app on this device opens {{target}}.',
     nl: 'Geen app op dit toestel opent {{target}}.',

@@ -7,7 +7,10 @@ import { formatCalendarDate } from '../terms';
 
 const CERTIFICATE_STANDARD = 'EN 10204';
 
-function listParties({ supplier, company }: RequestContent, { translate }: DocumentLocale): Party[] {
+export function listParties(
+  { supplier, company }: Pick<RequestContent, 'supplier' | 'company'>,
+  { translate }: DocumentLocale,
+): Party[] {
   const countryName = supplier.countryCode === 'other' ? '' : translate(`country.${supplier.countryCode}`);
   const vatLine = company.vatId ? `${translate('company.vatId')} ${company.vatId}` : '';
   const parties = [

@@ -1,13 +1,18 @@
 import type { Store } from '../../db';
 import { createDocumentPdf, sendMail } from '../../documents';
+import type { Translate } from '../../i18n';
 import type { DeviceServices, Mail, OutgoingFile } from '../../services';
-import { loadLogoDataUri } from '../../suppliers';
+import { type Company, loadLogoDataUri } from '../../suppliers';
 import { createDocumentLocale } from './documentLocale';
 import { listTotalFacts } from './itemBlocks';
 import type { RequestContent, SupplierRequest } from '../request';
 import { createPlateAttachments } from './plateBlocks';
 import { appendDxfNote, createRequestDocument, listRequestFacts } from './requestDocument';
 import { markRequestSent } from '../requestRepository';
+
+export function formatSignature({ name, address, phone }: Company, translate: Translate): string {
+  return [translate('requestMail.closing'), name, address, phone].filter(Boolean).join('\n');
+}
 
 export function createRequestMessage(request: RequestContent): Omit<Mail, 'attachments'> {
   const { kind, reference, title, supplier, company } = request;
@@ -16,7 +21,6 @@ export function createRequestMessage(request: RequestContent): Omit<Mail, 'attac
   const factLines = [...listRequestFacts(request, locale), ...listTotalFacts(request, locale)].map((fact) =>
     translate('requestMail.fact', fact),
   );
-  const signatureLines = [translate('requestMail.closing'), company.name, company.address, company.phone];
   return {
     recipient: supplier.email,
     subject: `${translate(`requestDocument.${kind}`)} ${reference} – ${title}`,
@@ -24,7 +28,7 @@ export function createRequestMessage(request: RequestContent): Omit<Mail, 'attac
       translate('requestMail.greeting'),
       appendDxfNote(translate(`requestMail.${kind}`, { reference }), request, locale),
       factLines.join('\n'),
-      signatureLines.filter(Boolean).join('\n'),
+      formatSignature(company, translate),
     ].join('\n\n'),
   };
 }
