@@ -1,2 +1,14 @@
+export * from './balusterSpacing';
+export * from './bendRadius';
 export * from './calculation';
+export * from './fishmouth';
+export * from './flatLength';
 export * from './formatWorking';
+export * from './mitreCompound';
+export * from './mitreFrame';
+export * from './mitreRectangle';
+export * from './mitreSlope';
+export * from './pageTiling';
+export * from './spacingInput';
+export * from './trigonometry';
+export { MEASURING_LINES, type MeasuringLine } from './inputRules';

@@ -1,0 +1,73 @@
+import * as z from 'zod/mini';
+import { type FlatBlank, flatLength, getStrengthClass } from '../../calc';
+import { TOLERANCE_MM } from '../../geometry';
+import { MM_PER_INCH, type UnitSystem } from '../../units';
+import { getResult } from '../fields';
+import { createTable, formatFineDimension } from '../formatFigures';
+import type { Evaluation, Report, ResultSection, Tool, ToolLocale } from '../tool';
+import { type BendingValues, bendingValuesSchema, createBendingDefaults } from './bendingValues';
+import { drawFlatStrip, FLAT_STRIP_HEIGHT_PX, formatBend } from './drawFlatStrip';
+import { drawFoldedSection } from './drawFoldedSection';
+
+const CUT_STEPS_MM: Record<UnitSystem, number> = { metric: 1, imperial: MM_PER_INCH / 16 };
+
+function roundUpCutSizeMm(flatMm: number, units: UnitSystem): number {
+  return Math.ceil((flatMm - TOLERANCE_MM) / CUT_STEPS_MM[units]) * CUT_STEPS_MM[units];
+}
+
+function createBendingReport(values: BendingValues, blank: FlatBlank, { translate, formatter }: ToolLocale): Report {
+  const headings = (['tools.number', 'tools.angle', 'bending.bendLine', 'bending.deductionShort'] as const).map((key) =>
+    translate(key),
+  );
+  const rows = blank.bends.map(({ angleDeg, deductionMm }, index) => [
+    String(index + 1),
+    formatBend(angleDeg, formatter),
+    formatFineDimension(blank.bendLinesMm[index] ?? 0, formatter),
+    formatFineDimension(deductionMm, formatter),
+  ]);
+  const stripSection: ResultSection = {
+    title: translate('bending.flatStrip'),
+    drawing: { heightPx: FLAT_STRIP_HEIGHT_PX, draw: (context) => drawFlatStrip(blank, context) },
+    table: createTable(headings, rows),
+    note: translate('bending.testBendNote'),
+  };
+  return {
+    drawOverview: (context) => drawFoldedSection(values, blank, context),
+    sections: [stripSection],
+    profiles: [],
+  };
+}
+
+function evaluateBending(values: BendingValues, locale: ToolLocale): Evaluation<FlatBlank> {
+  const { formatter } = locale;
+  const calculation = flatLength({ ...values, strengthClass: getStrengthClass(values.gradeCode) });
+  const blank = getResult(calculation);
+  return {
+    calculation,
+    headline: [
+      { label: 'bending.flatLength', value: blank && formatter.formatQuantity(blank.flatMm, 'mm') },
+      {
+        label: 'bending.cutSize',
+        value: blank && formatter.formatLength(roundUpCutSizeMm(blank.flatMm, formatter.units)),
+      },
+    ],
+    report: blank && createBendingReport(values, blank, locale),
+  };
+}
+
+export const BENDING_TOOL: Tool<BendingValues, FlatBlank> = {
+  id: 'bending',
+  storageSchema: z.partial(bendingValuesSchema),
+  fieldLabels: {
+    mode: 'bending.mode',
+    legsMm: 'bending.leg',
+    bendAnglesDeg: 'bending.bend',
+    thicknessMm: 'library.thickness',
+    insideRadiusMm: 'bending.insideRadius',
+    kFactor: 'bending.kFactor',
+    gradeCode: 'common.grade',
+    blankWidthMm: 'bending.blankWidth',
+  },
+  createDefaults: createBendingDefaults,
+  evaluate: evaluateBending,
+};

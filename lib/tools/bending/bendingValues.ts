@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+import { selectDefaultMm, storedNumberSchema } from '../fields';
+import type { ToolSettings } from '../tool';
+
+export const BENDING_MODES = ['din', 'kFactor'] as const;
+
+export const bendingValuesSchema = z.object({
+  mode: z.enum(BENDING_MODES),
+  legsMm: z.array(storedNumberSchema),
+  bendAnglesDeg: z.array(storedNumberSchema),
+  thicknessMm: storedNumberSchema,
+  insideRadiusMm: storedNumberSchema,
+  kFactor: storedNumberSchema,
+  gradeCode: z.string(),
+  /** Along the bend lines; only the plate editor needs it. */
+  blankWidthMm: storedNumberSchema,
+});
+
+export type BendingValues = z.infer<typeof bendingValuesSchema>;
+type BentShape = Pick<BendingValues, 'legsMm' | 'bendAnglesDeg'>;
+
+export function createBendingDefaults({ units, sizing }: ToolSettings): BendingValues {
+  return {
+    mode: sizing === 'US' ? 'kFactor' : 'din',
+    legsMm: [selectDefaultMm(units, 80, 3), selectDefaultMm(units, 50, 2)],
+    bendAnglesDeg: [90],
+    thicknessMm: selectDefaultMm(units, 3, 0.125),
+    insideRadiusMm: selectDefaultMm(units, 4, 0.25),
+    kFactor: 0.4,
+    gradeCode: sizing === 'US' ? 'A36' : 'S235JR',
+    blankWidthMm: selectDefaultMm(units, 1000, 36),
+  };
+}
+
+/** Adds a right-angle bend, with a leg as long as the last one. */
+export function appendBend({ legsMm, bendAnglesDeg }: BentShape): BentShape {
+  return { legsMm: [...legsMm, ...legsMm.slice(-1)], bendAnglesDeg: [...bendAnglesDeg, 90] };
+}
+
+export function removeLastBend({ legsMm, bendAnglesDeg }: BentShape): BentShape {
+  return { legsMm: legsMm.slice(0, -1), bendAnglesDeg: bendAnglesDeg.slice(0, -1) };
+}

@@ -1,0 +1,94 @@
+import { type FlatBlank, tanDeg } from '../../calc';
+import type { Drawing } from '../../drawing';
+import type { Point } from '../../geometry';
+import { formatFineDimension } from '../formatFigures';
+import { createPoint, movePoint, Sketch } from '../sketch';
+import type { DrawingContext } from '../tool';
+import type { BendingValues } from './bendingValues';
+import { type FoldedLeg, foldLegs, outlineFoldedLegs } from './foldSection';
+
+const MARGINS_PX = { left: 52, right: 52, top: 44, bottom: 44 };
+const LEG_DIMENSION_OFFSET_PX = 24;
+const BEND_ARC_RADIUS_PX = 17;
+/** Beyond this, the outer faces meet too far from the bend to draw. */
+const MAX_VIRTUAL_SHARP_DEG = 135;
+/** With more legs than this, only the dimension of the field in focus is drawn. */
+const MAX_DIMENSIONED_LEG_COUNT = 7;
+
+/** 1 if the outside of the leg's bend is on its left, and -1 if it is on its right. */
+function getOutsideSign({ bendBefore, bendAfter }: FoldedLeg): number {
+  return -Math.sign((bendAfter ?? bendBefore)?.angleDeg ?? 1);
+}
+
+/** The two ends of the leg's outside size. */
+function locateOutsideSize(leg: FoldedLeg, thicknessMm: number): [Point, Point] {
+  const locatePoint = (point: Point, forwardMm: number): Point =>
+    movePoint(movePoint(point, forwardMm, leg.headingDeg), thicknessMm / 2, leg.headingDeg + 90 * getOutsideSign(leg));
+  return [
+    locatePoint(leg.start, -(leg.bendBefore?.setbackMm ?? 0)),
+    locatePoint(leg.end, leg.bendAfter?.setbackMm ?? 0),
+  ];
+}
+
+/** The angle bent through, from the extension of `leg` to the next leg. */
+function addBendAngle(
+  sketch: Sketch,
+  leg: FoldedLeg,
+  { thicknessMm, insideRadiusMm }: BendingValues,
+  field: string,
+): void {
+  if (!leg.bendAfter) return;
+  const { angleDeg, setbackMm } = leg.bendAfter;
+  const outsideDeg = leg.headingDeg + 90 * getOutsideSign(leg);
+  const sharpMm =
+    Math.abs(angleDeg) > MAX_VIRTUAL_SHARP_DEG
+      ? setbackMm
+      : (insideRadiusMm + thicknessMm) * tanDeg(Math.abs(angleDeg) / 2);
+  const vertex = movePoint(movePoint(leg.end, thicknessMm / 2, outsideDeg), sharpMm, leg.headingDeg);
+  sketch.addAngle(vertex, {
+    fromDeg: leg.headingDeg,
+    toDeg: leg.headingDeg + angleDeg,
+    radiusPx: BEND_ARC_RADIUS_PX,
+    labelDeg: (leg.headingDeg + 2 * outsideDeg) / 3,
+    field,
+  });
+}
+
+function addPlateDimensions(sketch: Sketch, leg: FoldedLeg, values: BendingValues, context: DrawingContext): void {
+  const { thicknessMm, insideRadiusMm } = values;
+  const insideDeg = leg.headingDeg - 90 * getOutsideSign(leg);
+  const nearFreeEdge = createPoint(0.8 * leg.start.xMm + 0.2 * leg.end.xMm, 0.8 * leg.start.yMm + 0.2 * leg.end.yMm);
+  sketch.addThickness(
+    movePoint(nearFreeEdge, -thicknessMm / 2, insideDeg),
+    movePoint(nearFreeEdge, thicknessMm / 2, insideDeg),
+    'thicknessMm',
+  );
+  if (!leg.bendAfter) return;
+  const centre = movePoint(leg.end, insideRadiusMm + thicknessMm / 2, insideDeg);
+  const bisectorDeg = insideDeg + leg.bendAfter.angleDeg / 2;
+  const text = `R ${formatFineDimension(insideRadiusMm, context.formatter)}`;
+  sketch.addLeader(movePoint(centre, -insideRadiusMm, bisectorDeg), bisectorDeg, 22, { field: 'insideRadiusMm', text });
+}
+
+export function drawFoldedSection(values: BendingValues, { bends }: FlatBlank, context: DrawingContext): Drawing {
+  const legs = foldLegs(values, bends);
+  const outline = outlineFoldedLegs(legs, values.thicknessMm);
+  const outsideSizePoints = legs.flatMap((leg) => locateOutsideSize(leg, values.thicknessMm));
+  const sketch = new Sketch(context, [...outline, ...outsideSizePoints], MARGINS_PX);
+  sketch.addContour(outline);
+
+  const isDimensioned = (field: string): boolean =>
+    legs.length <= MAX_DIMENSIONED_LEG_COUNT || field === context.activeField;
+  for (const [index, leg] of legs.entries()) {
+    const field = `legsMm.${index}`;
+    const offsetPx = getOutsideSign(leg) * LEG_DIMENSION_OFFSET_PX;
+    if (isDimensioned(field))
+      sketch.addDimension(...locateOutsideSize(leg, values.thicknessMm), offsetPx, { field, isFine: true });
+  }
+  for (const [index, leg] of legs.entries()) {
+    const field = `bendAnglesDeg.${index}`;
+    if (isDimensioned(field)) addBendAngle(sketch, leg, values, field);
+  }
+  if (legs[0]) addPlateDimensions(sketch, legs[0], values, context);
+  return sketch.toDrawing();
+}

@@ -1,0 +1,35 @@
+import type { Formatter } from '../units';
+import type { ResultTable } from './tool';
+
+export function formatAngle(angleDeg: number, formatter: Formatter): string {
+  return formatter.formatQuantity(angleDeg, 'deg');
+}
+
+/** "33.7° / 56.3°" */
+export function formatAngleList(anglesDeg: number[], formatter: Formatter): string {
+  return anglesDeg.map((angleDeg) => formatter.formatQuantity(angleDeg, 'deg', 1)).join(' / ');
+}
+
+/** One angle if both read the same. */
+export function formatAnglePair([firstDeg, secondDeg]: [number, number], formatter: Formatter): string {
+  const firstText = formatAngle(firstDeg, formatter);
+  return firstText === formatAngle(secondDeg, formatter)
+    ? firstText
+    : formatAngleList([firstDeg, secondDeg], formatter);
+}
+
+/** A length on a drawing or in a table, where millimetres go without their unit. Imperial rounds to 1/16 in. */
+export function formatDimension(lengthMm: number, formatter: Formatter, metricDecimals = 1): string {
+  return formatter.units === 'imperial'
+    ? formatter.formatLength(lengthMm)
+    : formatter.formatNumber(lengthMm, metricDecimals);
+}
+
+/** As `formatDimension`, for a dimension that needs more than a tape's precision. */
+export function formatFineDimension(lengthMm: number, formatter: Formatter): string {
+  return formatter.formatValue(lengthMm, 'mm') + (formatter.units === 'imperial' ? '"' : '');
+}
+
+export function createTable(headings: string[], rows: string[][]): ResultTable {
+  return { headings, rowCount: rows.length, formatRow: (index) => rows[index] ?? [] };
+}

@@ -1,0 +1,40 @@
+import type { SlopeJoint } from '../../calc';
+import type { Drawing } from '../../drawing';
+import { formatAnglePair } from '../formatFigures';
+import { addDepthDimension, addNumberedMembers, addSlopeAngle, outlineMember } from '../jointSketch';
+import { Sketch } from '../sketch';
+import { getSlopeDeg } from '../slope';
+import type { DrawingContext } from '../tool';
+import { getOtherMember, type MitreValues } from './mitreValues';
+
+const MARGINS_PX = { left: 34, right: 34, top: 50, bottom: 34 };
+
+export function drawSlopeJoint(values: MitreValues, joint: SlopeJoint, context: DrawingContext): Drawing {
+  const [depth1Mm, depth2Mm] = [values.member.sizeMm, getOtherMember(values).sizeMm];
+  const stubMm = 4 * Math.max(depth1Mm, depth2Mm);
+  const topShortSign = joint.outsideEdge === 'bottom' ? 1 : -1;
+  const first = outlineMember({
+    headingDeg: getSlopeDeg(values.slope1),
+    isArriving: true,
+    depthMm: depth1Mm,
+    setbackMm: topShortSign * joint.setbackMm[0],
+    stubMm,
+  });
+  const second = outlineMember({
+    headingDeg: getSlopeDeg(values.slope2),
+    isArriving: false,
+    depthMm: depth2Mm,
+    setbackMm: topShortSign * joint.setbackMm[1],
+    stubMm,
+  });
+
+  const sketch = new Sketch(context, [...first.corners, ...second.corners], MARGINS_PX);
+  addNumberedMembers(sketch, [first, second]);
+  addSlopeAngle(sketch, first, 'slope1');
+  addSlopeAngle(sketch, second, 'slope2');
+  addDepthDimension(sketch, first, 'member');
+  addDepthDimension(sketch, second, values.hasOtherMember ? 'otherMember' : 'member');
+  const sawText = `${context.translate('mitre.saw')} ${formatAnglePair(joint.sawDeg, context.formatter)}`;
+  sketch.addLeader(first.corners[0], 90 + (first.headingDeg + second.headingDeg) / 2, 24, { text: sawText });
+  return sketch.toDrawing();
+}
