@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
+import Save from 'lucide-react-native/icons/save';
 import type { ReactElement } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
+import { useSavedCalculations } from '@/hooks/tools/useSavedCalculations';
 import { isBetaTool, TOOL_IDS } from '@/lib/tools/toolIds';
 import { ToolCard } from '../calculation/ToolCard';
 import { PlateTools } from '../plates/PlateTools';
-import { Column, Screen } from '../ui';
+import { Card, Column, ListRow, Screen } from '../ui';
 import { TOOL_PICTURES } from './toolPictures';
 
 export function ToolHubScreen(): ReactElement {
   const { translate } = useLocale();
+  const savedCount = useSavedCalculations().data?.length ?? 0;
   return (
     <Screen isTab title={translate('tabs.tools')}>
       <Column gap="sm">
@@ -23,6 +26,15 @@ export function ToolHubScreen(): ReactElement {
           />
         ))}
         <PlateTools />
+        <Card>
+          <ListRow
+            hasChevron
+            icon={Save}
+            title={translate('savedCalculations.title')}
+            value={savedCount > 0 ? String(savedCount) : undefined}
+            onPress={() => router.navigate('/tools/saved')}
+          />
+        </Card>
       </Column>
     </Screen>
   );

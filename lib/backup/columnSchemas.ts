@@ -9,6 +9,7 @@ import { requestTermsSchema } from '../requests/terms';
 import { CURRENCY_CODES } from '../settings';
 import { companySchema, LOGO_DIRECTORY } from '../suppliers/company';
 import { supplierDetailsSchema, supplierSchema } from '../suppliers/supplier';
+import { TOOL_IDS } from '../tools/toolIds';
 import type { BackupRow } from './backup';
 import type { BackupTable } from './tablePolicies';
 import {
@@ -95,6 +96,13 @@ export const COLUMN_SCHEMAS: { [Table in BackupTable]: ColumnSchemas<BackupRow<T
     geometryJson: createJsonSchema(plateGeometrySchema),
     ...savedPlateSchema.shape.measures.shape,
     updatedAtMs: timeMs,
+  },
+  savedCalculation: {
+    id,
+    toolId: z.enum(TOOL_IDS),
+    name: text,
+    valuesJson: createJsonSchema(z.unknown()),
+    savedAtMs: timeMs,
   },
   company: {
     id: z.literal(1),

@@ -14,6 +14,7 @@ export const TABLE_POLICIES = {
   cuttingPlan: 'replace',
   planBar: 'replace',
   plate: 'replace',
+  savedCalculation: 'replace',
   company: 'replace',
   supplier: 'replace',
   request: 'replace',

@@ -18,5 +18,6 @@ export * from './storageSchemas';
 export type * from './tool';
 export * from './toolIds';
 export * from './toolMemory';
+export * from './toolSession';
 export * from './tube/tubeTool';
 export * from './tube/tubeValues';

@@ -1,10 +1,17 @@
+import * as z from 'zod/mini';
 import { UserError } from '../i18n';
 import { LINE_LIMITS, type LineInput, lineInputSchema } from '../projects';
 import type { Formatter } from '../units';
 import { formatAngle } from './formatFigures';
 import type { Piece } from './tool';
 
-export type PieceDetails = { gradeCode: string; mark: string; setCount: number };
+/** `assemblyCount` multiplies the quantity of every piece, as for the two leaves of a gate. */
+export const pieceDetailsSchema = z.object({
+  assemblyCount: lineInputSchema.shape.quantity,
+  mark: lineInputSchema.shape.mark,
+});
+
+export type PieceDetails = z.infer<typeof pieceDetailsSchema>;
 
 /** Drops floating-point noise and -0, so that equal pieces stay equal in a cutting plan. 1/16 in needs four decimals. */
 function removeNoise(value: number): number {
@@ -15,14 +22,15 @@ function removeNoise(value: number): number {
 /** Throws a UserError if the piece is beyond what a cut list holds. */
 export function createPieceLine(
   piece: Piece,
-  { gradeCode, mark, setCount }: PieceDetails,
+  gradeCode: string,
+  { mark, assemblyCount }: PieceDetails,
   formatter: Formatter,
 ): LineInput {
   const { data: line } = lineInputSchema.safeParse({
     profileId: piece.profile?.id,
     gradeCode,
     lengthMm: removeNoise(piece.lengthMm),
-    quantity: piece.quantity * setCount,
+    quantity: piece.quantity * assemblyCount,
     mark,
     endCuts: piece.endCuts.map(({ angleDeg, side }) => ({ angleDeg: removeNoise(angleDeg), side })),
   });

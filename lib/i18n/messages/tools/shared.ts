@@ -20,6 +20,13 @@ export const tools = {
   slope: { en: 'Slope', nl: 'Helling', de: 'Neigung', fr: 'Pente', es: 'Pendiente' },
   slope1: { en: 'Slope 1', nl: 'Helling 1', de: 'Neigung 1', fr: 'Pente 1', es: 'Pendiente 1' },
   slope2: { en: 'Slope 2', nl: 'Helling 2', de: 'Neigung 2', fr: 'Pente 2', es: 'Pendiente 2' },
+  slopeEntry: {
+    en: '{{label}} as',
+    nl: '{{label}} als',
+    de: '{{label}} als',
+    fr: '{{label}} en',
+    es: '{{label}} como',
+  },
   riseAndRun: {
     en: 'Rise and run',
     nl: 'Hoogte en lengte',
@@ -97,7 +104,7 @@ export const tools = {
     fr: 'Ajouter au projet',
     es: 'Añadir al proyecto',
   },
-  setCount: {
+  assemblyCount: {
     en: 'Number of sets',
     nl: 'Aantal sets',
     de: 'Anzahl Sätze',

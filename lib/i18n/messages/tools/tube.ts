@@ -33,13 +33,6 @@ export const tube = {
     es: 'Pared del injerto',
   },
   offset: { en: 'Offset', nl: 'Uit het hart', de: 'Versatz', fr: 'Déport', es: 'Descentrado' },
-  offsetHint: {
-    en: 'Between the two axes. Plus is towards the 90° line.',
-    nl: 'Tussen de twee hartlijnen. Plus is naar de 90°-lijn.',
-    de: 'Zwischen den beiden Achsen. Plus ist zur 90°-Linie hin.',
-    fr: 'Entre les deux axes. Plus : vers la ligne 90°.',
-    es: 'Entre los dos ejes. Positivo es hacia la línea de 90°.',
-  },
   postOnSlope: {
     en: 'Plumb post under last slope: {{angle}}',
     nl: 'Staander onder laatste helling: {{angle}}',

@@ -1,0 +1,1 @@
+export { SavedCalculationsScreen as default } from '@/components/tools/SavedCalculationsScreen';
