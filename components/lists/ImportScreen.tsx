@@ -27,7 +27,7 @@ export function ImportScreen({ contents }: { contents?: ProjectContents }): Reac
       rows={list.rows}
       projectId={project?.id}
       defaultProjectName={list.fileName?.replace(/\.\w+$/, '')}
-      aside={hasSourceOptions ? <SourceOptions list={list} listImport={listImport} /> : null}
+      sourceOptions={hasSourceOptions ? <SourceOptions list={list} listImport={listImport} /> : null}
       isSourceUnsaved={text.trim() !== ''}
       onChangeSource={listImport.clear}
       saveLines={(target, lines) => addLines(store, target, lines)}

@@ -31,14 +31,18 @@ import {
 import { CorrectionSheet } from './CorrectionSheet';
 import { ReviewList } from './ReviewList';
 
-export type ListReviewScreenProps = Pick<ScreenProps, 'title' | 'subtitle' | 'actions'> & {
+export type ListReviewScreenProps = Pick<ScreenProps, 'title' | 'subtitle'> & {
   /** Its identity must be stable: a new array is read again. */
   rows: SourceRow[];
   /** Without it, the user names a new project or chooses one. */
   projectId?: string;
   defaultProjectName?: string;
-  /** The source, such as a photo: above the rows on a phone, beside them when wide. */
-  aside?: ReactNode;
+  /** Controls for how the source is read: above the rows on a phone, beside them when wide. */
+  sourceOptions?: ReactNode;
+  /** Lays out the rows together with their source, such as a photo. */
+  wrapContent?: (content: ReactElement) => ReactElement;
+  /** Buttons beside the title. One that navigates away calls `allowLeaving` first. */
+  renderActions?: (allowLeaving: () => void) => ReactNode;
   /** Leaving asks first even without corrections, because the source would be lost. */
   isSourceUnsaved?: boolean;
   /** Adds a button that returns to the source. It asks first if corrections would be lost. */
@@ -68,7 +72,16 @@ function SummaryReadout({ summary }: { summary: ReviewSummary }): ReactElement {
 
 /** Shows each line of a paste, file or scan with its source text, and adds them once none has a problem. */
 export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
-  const { rows, projectId, defaultProjectName = '', aside, isSourceUnsaved = false, onChangeSource, saveLines } = props;
+  const {
+    rows,
+    projectId,
+    defaultProjectName = '',
+    sourceOptions,
+    wrapContent,
+    isSourceUnsaved = false,
+    onChangeSource,
+    saveLines,
+  } = props;
   const confirmDiscard = useConfirmDiscard();
   const { translate } = useLocale();
   const { showToast } = useToast();
@@ -106,7 +119,7 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
 
   const controls = (
     <>
-      {aside}
+      {sourceOptions}
       {projectId ? null : <ProjectTargetField state={targetState} />}
       {review.hasBareLengths ? (
         <Segmented
@@ -118,7 +131,23 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
       ) : null}
     </>
   );
-  const hasSidePane = isWide && (Boolean(aside) || !projectId || review.hasBareLengths);
+  const hasSidePane = isWide && !wrapContent && (Boolean(sourceOptions) || !projectId || review.hasBareLengths);
+  const content = (
+    <View style={styles.panes}>
+      {hasSidePane ? (
+        <ScrollView
+          style={styles.sidePane}
+          contentContainerStyle={styles.sideContent}
+          keyboardShouldPersistTaps="handled"
+        >
+          {controls}
+        </ScrollView>
+      ) : null}
+      <View style={styles.listPane}>
+        <ReviewList ref={list} review={review} header={hasSidePane ? null : controls} onSelect={selectRow} />
+      </View>
+    </View>
+  );
   const mainButton =
     firstProblemIndex === undefined ? (
       <Button
@@ -144,31 +173,18 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
       subtitle={props.subtitle}
       actions={
         <>
-          {props.actions}
+          {props.renderActions?.(allowLeaving)}
           {onChangeSource ? (
             <IconButton icon={FilePen} label={translate('lists.changeSource')} onPress={changeSource} />
           ) : null}
         </>
       }
       layout="fill"
-      isWide={hasSidePane}
+      isWide={hasSidePane || wrapContent !== undefined}
       pinned={<SummaryReadout summary={review.summary} />}
       footer={mainButton}
     >
-      <View style={styles.panes}>
-        {hasSidePane ? (
-          <ScrollView
-            style={styles.sidePane}
-            contentContainerStyle={styles.sideContent}
-            keyboardShouldPersistTaps="handled"
-          >
-            {controls}
-          </ScrollView>
-        ) : null}
-        <View style={styles.listPane}>
-          <ReviewList ref={list} review={review} header={hasSidePane ? null : controls} onSelect={selectRow} />
-        </View>
-      </View>
+      {wrapContent ? wrapContent(content) : content}
       {selected ? (
         <CorrectionSheet
           key={sheet.openCount}

@@ -2,10 +2,12 @@ import { UserError } from '../i18n/userError';
 
 const BYTES_PER_MB = 1024 * 1024;
 
-/** `maxRowCount` leaves room for titles, headers and totals around `maxLineCount` lines. */
 export const LIST_LIMITS = {
   maxLineCount: 10_000,
+  /** Non-empty rows: the lines, with their titles, headers and totals. */
   maxRowCount: 12_000,
+  /** Of the last non-empty row. */
+  maxRowNumber: 50_000,
   maxColumnCount: 100,
   maxSizeMb: 10,
   maxNoteLength: 400,

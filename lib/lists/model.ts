@@ -17,6 +17,7 @@ export type ProblemCode =
   | 'missingQuantity'
   | 'invalidQuantity'
   | 'ambiguousNumbers'
+  | 'positionOrQuantity'
   | 'unknownGrade'
   | 'markTooLong'
   | 'invalidEndCuts'
@@ -32,7 +33,7 @@ export type LineFields = {
   designation: string;
   nameReading: ProfileReading;
   lengthText: string;
-  /** The unit that the column header states. */
+  /** The unit that the column header, or a remark above the row, states. */
   headerUnit: LengthUnit | null;
   /** Null if the source has no field for it, which means one piece. */
   quantityText: string | null;

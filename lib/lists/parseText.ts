@@ -5,7 +5,9 @@ import { readHeader } from './tables/header';
 import { isNumberCell } from './tables/inferColumns';
 
 const DELIMITERS = ['\t', ';', '|', ','];
-const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
+const LINE_BREAK = /\r\n?|[\n\u2028\u2029]/;
+const CONTENT = /[^\s;,|]/;
+const LAST_CONTENT = /[^\s;,|][\s;,|]*$/;
 const SAMPLE_LINE_COUNT = 30;
 const MAX_SAMPLE_LINE_LENGTH = 2000;
 
@@ -42,14 +44,18 @@ function findDelimiter(sampleLines: string[]): string | undefined {
 /** Splits pasted or decoded text into rows of cells. Without columns, each line is a row of one cell. */
 export function parseListText(rawText: string): string[][] {
   assertListSize(rawText.length);
-  const text = rawText.replace(LINE_BREAK, '\n');
-  const filledLines = text.match(/^[^\n]*?[^\s;,|].*/gm) ?? [];
-  assertLineCount(filledLines.length, LIST_LIMITS.maxRowCount);
+  const { maxRowCount, maxRowNumber } = LIST_LIMITS;
+  // Excel can append a million rows of bare delimiters.
+  const text = rawText.slice(0, rawText.search(LAST_CONTENT) + 1);
+  const lines = text.split(LINE_BREAK, maxRowNumber + 1);
+  assertLineCount(lines.length, maxRowNumber);
+  const filledLines = lines.filter((line) => CONTENT.test(line));
+  assertLineCount(filledLines.length, maxRowCount);
   const sampleLines = filledLines.slice(0, SAMPLE_LINE_COUNT).map((line) => line.slice(0, MAX_SAMPLE_LINE_LENGTH));
   const delimiter = findDelimiter(sampleLines);
-  if (delimiter) return parseDelimited(text, delimiter);
+  if (delimiter) return parseDelimited(lines.join('\n'), delimiter);
 
   const splitAtGaps = (line: string): string[] => line.trim().split(/\s{2,}/);
   const isSpaceAligned = sampleLines.some((line) => readHeader(splitAtGaps(line)));
-  return text.split('\n').map((line) => (isSpaceAligned ? splitAtGaps(line) : [line]));
+  return lines.map((line) => (isSpaceAligned ? splitAtGaps(line) : [line]));
 }

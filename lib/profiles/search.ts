@@ -53,15 +53,23 @@ export function searchProfiles(text: string, filter: ProfileFilter = {}): Profil
   return filter.sizing ? listByRank(best) : [...listByRank(best), ...listByRank({ ...other, custom: [] })];
 }
 
+/** Depth and width can identify a rolled section: "UNP 100x50" is UNP 100, and there is one PFC 150x75. */
+function findRolledSection(query: NameQuery, matches: Matches): Profile | undefined {
+  const [profile, ...others] = new Set([...matches.partial, ...matches.dimensions]);
+  const isUnique = query.hasFamilyWord && query.numbers.length > 1 && others.length === 0;
+  return profile && isUnique && 'webMm' in profile.section ? profile : undefined;
+}
+
 /** Reads a name that must mean exactly one profile, as in a cut list. It never substitutes a nearby size. */
 export function readProfileName(text: string, defaultSizing: Sizing = 'EN'): ProfileReading {
   const query = parseName(text);
   if (query.numbers.length === 0) return { status: 'unknown', candidates: [] };
   const [matches] = matchSizings(text, query, query.families, defaultSizing);
-  // "UNP 100x50" gives the true width too, and means UNP 100.
-  const isNamedByDimensions =
-    query.hasFamilyWord && query.numbers.length > 1 && listCompleteMatches(matches).length === 0;
-  const complete = isNamedByDimensions ? matches.dimensions : listCompleteMatches(matches);
+  const complete = listCompleteMatches(matches);
+  if (complete.length === 0 && !query.hasUnknownWord) {
+    const rolled = findRolledSection(query, matches);
+    if (rolled) return { status: 'found', profile: rolled };
+  }
   const [profile] = complete;
   // "tube 60x20" is more likely a 60x20 tube without its wall than a round tube with a 20 mm wall.
   const isIncomplete = matches.exact.length === 0 && matches.partial.length > 0;

@@ -8,6 +8,8 @@ export type GroupedReading = 'thousands' | 'decimal' | 'ambiguous';
 
 export const MM_PER_UNIT: Record<LengthUnit, number> = { mm: 1, cm: 10, m: MM_PER_M, in: MM_PER_INCH, ft: MM_PER_FOOT };
 
+export const METRIC_UNIT_WORDS = /mm|cms?|(?:milli|mil[ií]|cent[ií])?m[eè]t(?:er|re|ro)s?|mtr?s?|m/;
+
 const INCHES_PER_FOOT = 12;
 const MAX_TEXT_LENGTH = 40;
 const INVALID: ParseResult = { ok: false, error: 'invalid' };
@@ -17,7 +19,9 @@ const PLAIN_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const ONE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const INCH_FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
-const METRIC_SUFFIX = /^(.*?) ?(mm|cm|m|mtr|m[eè]t(?:er|re|ro)s?)\.?$/;
+const METRIC_SUFFIX = new RegExp(`^(.*?) ?(${METRIC_UNIT_WORDS.source})\\.?$`);
+/** "2m50" is how 2.50 m is spoken, and written in France and Belgium. */
+const METRES_INFIX = /^(\d+) ?m(\d{2,3})$/;
 const FEET_AND_REST = /^(.+?) ?(?:'|ft\.?|feet|foot)[ -]*(.*)$/;
 const INCH_SUFFIX = / ?(?:"|in\.?|inch|inches)$/;
 
@@ -85,6 +89,11 @@ function parseInUnit(text: string, unit: LengthUnit, groupedMmReading: GroupedRe
   return scaleResult(parseUnsigned(text, readings[unit]), MM_PER_UNIT[unit]);
 }
 
+function readMetricUnit(word: string): LengthUnit {
+  if (word.startsWith('c')) return 'cm';
+  return /^(mm|mil)/.test(word) ? 'mm' : 'm';
+}
+
 function parseFeetAndInches(feetText: string, inchText: string): ParseResult {
   // 6'000 is how Switzerland writes 6000.
   if (/^\d{3}$/.test(inchText)) return { ok: false, error: 'ambiguous' };
@@ -106,9 +115,9 @@ export function parseLengthMm(
   groupedMmReading: GroupedReading = 'thousands',
 ): ParseResult {
   return parseSigned(text, (magnitude) => {
-    const [, metricNumber, metricUnit] = METRIC_SUFFIX.exec(magnitude) ?? [];
+    const [, metricNumber, metricUnit = ''] = METRIC_SUFFIX.exec(magnitude.replace(METRES_INFIX, '$1.$2m')) ?? [];
     if (metricNumber !== undefined) {
-      return parseInUnit(metricNumber, metricUnit === 'mm' || metricUnit === 'cm' ? metricUnit : 'm', groupedMmReading);
+      return parseInUnit(metricNumber, readMetricUnit(metricUnit), groupedMmReading);
     }
     const [, feetText, inchText = ''] = FEET_AND_REST.exec(magnitude) ?? [];
     if (feetText !== undefined) return parseFeetAndInches(feetText, inchText);

@@ -409,6 +409,13 @@ export const listProblem = {
     fr: 'Quelle est la longueur, et quelle est la quantité : {{text}} ?',
     es: '¿Cuál es la longitud y cuál la cantidad: {{text}}?',
   },
+  positionOrQuantity: {
+    en: 'Is {{text}} the quantity, or the number of the line?',
+    nl: 'Is {{text}} het aantal, of het nummer van de regel?',
+    de: 'Ist {{text}} die Stückzahl oder die Nummer der Zeile?',
+    fr: '{{text}} est-il la quantité, ou le numéro de la ligne ?',
+    es: '¿Es {{text}} la cantidad o el número de la línea?',
+  },
   unknownGrade: {
     en: 'The grade “{{text}}” is not in the catalogue.',
     nl: 'De staalsoort “{{text}}” staat niet in de catalogus.',

@@ -1,6 +1,14 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
+/** Detection takes about 10 µs per byte on a phone, so it gets a sample, not the whole file. */
+const SAMPLE_SIZE_BYTES = 2048;
+const MAX_ASCII_BYTE = 0x7f;
+
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, detect(bytes) ?? undefined);
+  // Encodings differ only past ASCII, so the sample is centred on the first such byte.
+  let index = 0;
+  while ((bytes[index] ?? Infinity) <= MAX_ASCII_BYTE) index++;
+  const sample = bytes.subarray(Math.max(0, index - SAMPLE_SIZE_BYTES / 2), index + SAMPLE_SIZE_BYTES / 2);
+  return legacyHookDecode(bytes, detect(sample) ?? undefined);
 }

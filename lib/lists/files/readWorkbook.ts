@@ -1,7 +1,7 @@
 import { type CellObject, read, type WorkSheet } from '@e965/xlsx';
 import { Unzip, UnzipInflate } from 'fflate';
 import { UserError } from '../../i18n/userError';
-import { assertListSize, LIST_LIMITS } from '../limits';
+import { assertLineCount, assertListSize, LIST_LIMITS } from '../limits';
 import { formatNumberCell } from '../values';
 import type { Sheet } from './loadSheets';
 
@@ -35,6 +35,7 @@ function formatCell(cell: CellObject | undefined): string {
 
 function listRows(sheet: WorkSheet): string[][] {
   const cellRows: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
+  assertLineCount(cellRows.length, LIST_LIMITS.maxRowNumber);
   const rows = Array.from(cellRows, (cells = []) => Array.from(cells.slice(0, LIST_LIMITS.maxColumnCount), formatCell));
   // A cell that is merged downwards holds for each of its rows.
   for (const { s: first, e: last } of sheet['!merges'] ?? []) {

@@ -36,6 +36,9 @@ function orderPair(first: Token, second: Token, nameOffset: number): Pieces {
   const isLengthFirst = second.kind === 'quantity' || isLength(first);
   if ((isQuantityFirst && isLengthFirst) || couldBeDigitGroups(first, second))
     return createPieces(second, first, ambiguity);
+  // In "12' 6" the 6 can be inches.
+  if (second.kind === 'number' && /(?:'|ft)$/.test(first.value) && second.start === first.end + 1)
+    return createPieces(first, second, ambiguity);
   if (isQuantityFirst) return createPieces(second, first);
   if (isLengthFirst) return createPieces(first, second);
 

@@ -14,6 +14,7 @@ const LINE_PREFIX = /^(?:\[[\d\s.,:/apm-]+\] [^:]+: )?(?:[-*•·>]+ |[•·]|\d
 const MARK_PREFIX =
   /^(?:(?:pos|mark|merk|rep|item|marca)\b[.:]? ?([\w.-]+):? |([^:]{1,40}): |([a-z]{1,3}-?\d{1,4}[a-z]?),? (?![x×*]))/i;
 const FILLER_WORD = /^(?:a|at|of|and|each|cut|to|van|op|en|von|je|zu|und|de|et|y)$/i;
+const NOTE_SEPARATOR = /[,;] | (?:\+|&|and|en|und|et|y) /i;
 const THREE_DIMENSIONS = /\d ?[x×*] ?[\d.,]+ ?[x×*] ?\d/i;
 
 /** Marks the 2 of "2 x 3000" as a quantity, and keeps the sign of "-3000" so that it is refused. */
@@ -73,14 +74,17 @@ function splitUnmarkedNote(text: string, mark: string, names: NameReader): LineF
   const { numbers, words, hasWordBesideName } = collectRemainder(note, tokens, name);
   const { designation, nameReading, remark } = attachWords(name, words.join(' '), names);
 
-  // A remark becomes the piece mark. Beside the name it could change the profile, as in "half IPE 200".
-  const unreadText = remark && (hasWordBesideName || mark) ? remark : findTruncatedSize(tokens, name);
+  const nameOffset = name ? (tokens[name.startIndex]?.start ?? 0) : 0;
+  const hasClearQuantity =
+    numbers.length <= 2 && numbers.some(({ kind, start }) => kind === 'quantity' || start < nameOffset);
+  // A remark becomes the piece mark, unless it could change the profile ("half IPE 200") or own a number ("hall 2").
+  const isRemarkUnclear = hasWordBesideName || !hasClearQuantity || mark !== '';
+  const unreadText = remark && isRemarkUnclear ? remark : findTruncatedSize(tokens, name);
   const wordProblems: Problem[] = unreadText ? [{ code: 'unreadText', text: unreadText }] : [];
   const endCutsText = tokens
     .filter(({ kind }) => kind === 'angles')
     .map(({ value }) => value)
     .join(' / ');
-  const nameOffset = name ? (tokens[name.startIndex]?.start ?? 0) : 0;
   return pairNumbers(numbers, nameOffset).map(({ lengthText, quantityText, problems }) => ({
     designation,
     nameReading,
@@ -94,10 +98,7 @@ function splitUnmarkedNote(text: string, mark: string, names: NameReader): LineF
   }));
 }
 
-/** Splits free text such as "3x IPE 200 6000 S235" into fields: one set for each length that it names. */
-export function splitNote(text: string, names: NameReader): LineFields[] {
-  if (text.length > LIST_LIMITS.maxNoteLength) return [{ ...EMPTY_FIELDS, designation: text }];
-  const note = normalizeTypography(text.replace(/º/g, '°')).replace(LINE_PREFIX, '');
+function splitMarkedNote(note: string, names: NameReader): LineFields[] {
   const markMatch = MARK_PREFIX.exec(note);
   if (markMatch) {
     const [prefix, labelled, beforeColon, code] = markMatch;
@@ -107,4 +108,19 @@ export function splitNote(text: string, names: NameReader): LineFields[] {
     if (lines[0]?.nameReading.status === 'found' && !extractGradeText(mark).gradeText) return lines;
   }
   return splitUnmarkedNote(note, '', names);
+}
+
+function isCleanLine({ nameReading, lengthText, splitProblems }: LineFields): boolean {
+  return nameReading.status === 'found' && lengthText !== '' && splitProblems.length === 0;
+}
+
+/** Splits free text such as "3x IPE 200 6000 S235" into fields: one set for each length that it names. */
+export function splitNote(text: string, names: NameReader): LineFields[] {
+  if (text.length > LIST_LIMITS.maxNoteLength) return [{ ...EMPTY_FIELDS, designation: text }];
+  const note = normalizeTypography(text.replace(/º/g, '°')).replace(LINE_PREFIX, '');
+  const lines = splitMarkedNote(note, names);
+  if (lines.every(isCleanLine) || !NOTE_SEPARATOR.test(note)) return lines;
+  // A chat message can name several profiles in one sentence.
+  const partLines = note.split(NOTE_SEPARATOR).flatMap((part) => splitMarkedNote(part, names));
+  return partLines.every(isCleanLine) ? partLines : lines;
 }

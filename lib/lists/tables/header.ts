@@ -11,8 +11,8 @@ const ROLE_WORDS = {
     'delivered shipped supplied geleverd geliefert liefermenge livre livree livres entregado entregada servido servida',
   ordered: 'ordered besteld bestellt bestellmenge commande commandee cde cdee pedido pedida',
   total: 'total totaal totale tot gesamt ges summe',
-  length: `length lengths len lgth lg lengte lengtes zaaglengte zaagmaat lange laenge zuschnitt zuschnittlange schnittlange
-    einzellange sagelange fixlange longueur long longitud largo`,
+  length: `length lengths len lgth lg lengte lengtes zaaglengte zaagmaat lange langen laenge zuschnitt zuschnittlange schnittlange
+    einzellange sagelange fixlange longueur longueurs long longitud longitudes largo`,
   mark: 'mark marks merk posnummer posnr pos position positie posicion repere rep marca label tag',
   count:
     'aantal stuks stuk st anzahl anz stuck stueck stuckzahl stueckzahl stk stck pcs pieces piezas uds unidades count off nb nbre',
@@ -23,7 +23,7 @@ const ROLE_WORDS = {
     'mitre miter mitres cuts verstek zaaghoek gehrung sagewinkel schnittwinkel onglet coupe coupes inglete corte cortes',
   size: `size sizes dimension dimensions afmeting afmetingen maat abmessung abmessungen medida medidas dimensiones height width
     thickness wall diameter hoogte breedte dikte wanddikte hohe breite dicke starke wandstarke durchmesser hauteur largeur
-    epaisseur diametre alto ancho espesor diametro`,
+    epaisseur diametre alto ancho espesor diametro process uitvoering ausfuhrung`,
   profile: 'profile profiles section shape type profiel profielen soort profil typ querschnitt perfil seccion tipo',
   angle: 'angle angles hoek winkel angulo',
   material: 'material materiaal matiere materiau mat',
@@ -60,16 +60,26 @@ function createClassifier<Key extends string>(wordLists: Record<Key, string>): (
 const findRole = createClassifier(ROLE_WORDS);
 const findUnit = createClassifier(UNIT_WORDS);
 
+function listWords(text: string): string[] {
+  if (text.length > MAX_HEADER_CELL_LENGTH) return [];
+  const plain = normalizeMeasurementText(text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    // Before a word, "in" is a preposition and not the inch.
+    .replace(/ in (?=[a-z])/g, ' ');
+  return plain.match(/[a-z]+|(?<![a-z])['"](?![a-z])/g) ?? [];
+}
+
 export function readHeaderCell(text: string): HeaderCell {
-  if (text.length > MAX_HEADER_CELL_LENGTH) return { role: null, unit: null };
-  const plain = normalizeMeasurementText(text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'));
-  const words: string[] =
-    plain
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .match(/[a-z]+|(?<![a-z])['"](?![a-z])/g) ?? [];
-  const unit = findUnit(words);
-  return { role: findRole(words) ?? (words[0] === 'l' ? 'length' : null), unit };
+  const words = listWords(text);
+  return { role: findRole(words) ?? (words[0] === 'l' ? 'length' : null), unit: findUnit(words) };
+}
+
+/** The unit in a remark such as "All lengths in cm". */
+export function findStatedUnit(text: string): LengthUnit | null {
+  const words = /\d/.test(text) ? [] : listWords(text);
+  const lengthWordIndex = words.findIndex((word) => findRole([word]) === 'length');
+  return lengthWordIndex < 0 ? null : findUnit(words.slice(lengthWordIndex + 1, lengthWordIndex + 2));
 }
 
 /** Returns null unless the row names at least two kinds of column and holds no values. */

@@ -5,6 +5,7 @@ import type { NameReader } from '../nameReader';
 import { splitNote } from '../notes/splitNote';
 import { isTypicalQuantity, parseQuantity } from '../values';
 
+const LENGTH_UNIT = /m$|['"’”]|ft|in/i;
 const SHOWN_SAMPLE_COUNT = 3;
 
 function listValues(rows: string[][], index: number): string[] {
@@ -62,7 +63,8 @@ export function chooseNameColumns(rows: string[][], options: number[][], names: 
 export function inferNumberColumns(rows: string[][], indexes: number[], named: NumberColumns): ColumnInference | null {
   const smallIndexes = indexes.filter((index) => testColumn(rows, index, isTypicalQuantity));
   const largeIndexes = indexes.filter((index) => !smallIndexes.includes(index));
-  const length = named.length ?? largeIndexes[0] ?? smallIndexes[0] ?? null;
+  const unitIndex = largeIndexes.find((index) => testColumn(rows, index, (cell) => LENGTH_UNIT.test(cell)));
+  const length = named.length ?? unitIndex ?? largeIndexes[0] ?? smallIndexes[0] ?? null;
   const wholeIndexes = indexes.filter(
     (index) => index !== length && testColumn(rows, index, (cell) => parseQuantity(cell) !== null),
   );
@@ -72,12 +74,19 @@ export function inferNumberColumns(rows: string[][], indexes: number[], named: N
 
   const areDistinct =
     length !== null && quantity !== null && largeIndexes.includes(length) && smallIndexes.includes(quantity);
+  // In the first column it could be an article number, and with decimals a weight.
+  const isLengthInDoubt =
+    named.length === null &&
+    unitIndex === undefined &&
+    largeIndexes.length > 1 &&
+    (length === 0 || !testColumn(rows, length ?? 0, (cell) => /^\d+(?:[ .,]\d{3})?$/.test(cell)));
   const couldBePositions = quantity === 0 && rows.length > 2 && isPositionColumn(rows, 0);
   const candidateIndexes = [named.length, named.quantity, ...indexes].filter((index) => index !== null);
   return {
     length,
     quantity,
-    isAmbiguous: quantity !== null && (!areDistinct || couldBePositions || wholeIndexes.length > 1),
+    isAmbiguous:
+      isLengthInDoubt || (quantity !== null && (!areDistinct || couldBePositions || wholeIndexes.length > 1)),
     candidates: candidateIndexes
       .sort((first, second) => first - second)
       .map((index) => ({ index, samples: listValues(rows, index).slice(0, SHOWN_SAMPLE_COUNT) })),

@@ -1,3 +1,4 @@
+import { LINE_LIMITS } from '../../projects/line';
 import type { LengthUnit } from '../../units';
 import { LIST_LIMITS } from '../limits';
 import type { ColumnInference, NumberColumns, ReadOptions } from '../model';
@@ -91,20 +92,23 @@ export function createLayout(
   const position = numberIndexes
     .slice(0, namedHeader || numberIndexes.length > 2 ? 1 : 0)
     .find((index) => index < (name[0] ?? 1) && isPositionColumn(rows, index));
-  const inference = inferNumberColumns(
-    rows,
-    numberIndexes.filter((index) => index !== position),
-    named,
-  );
-  const chosen =
-    inference && options.numberColumns ? { ...inference, ...options.numberColumns, isAmbiguous: false } : inference;
+  const otherIndexes = findFreeColumns('total', ...(named.length === null ? (['size'] as const) : []));
+  const candidateIndexes = [
+    ...numberIndexes.filter((index) => index !== position),
+    ...otherIndexes.filter((index) => isNumberColumn(rows, index)),
+  ];
+  const inference = inferNumberColumns(rows, candidateIndexes, named);
+  // A column under a header that was not understood can be anything, so the user confirms it.
+  const isAmbiguous = !options.numberColumns && (namedHeader !== null || Boolean(inference?.isAmbiguous));
+  const chosen = inference && { ...inference, ...options.numberColumns, isAmbiguous };
   const { length, quantity } = chosen ?? named;
 
+  const fitsMark = (index: number): boolean =>
+    rows.some((cells) => cells[index]) &&
+    rows.every((cells) => (cells[index] ?? '').length <= LINE_LIMITS.maxMarkLength);
   const markIndexes = namedHeader
-    ? findFreeColumns('mark', 'number', 'description', 'nombre')
-    : unnamed.filter(
-        (index) => index === position || (!numberIndexes.includes(index) && rows.some((cells) => cells[index])),
-      );
+    ? [...findFreeColumns('mark'), ...findFreeColumns('number', 'description', 'nombre').filter(fitsMark)]
+    : unnamed.filter((index) => index === position || (!numberIndexes.includes(index) && fitsMark(index)));
   return {
     name,
     length,

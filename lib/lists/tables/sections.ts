@@ -1,14 +1,21 @@
 import type { ReadOptions } from '../model';
 import type { NameReader } from '../nameReader';
+import { areNotesNumbered } from '../notes/numberedNotes';
 import { readHeader } from './header';
 import { createLayout, type TableLayout } from './layout';
 
 /** The rows from `startIndex` up to, but not including, `endIndex`. Without a layout, they are notes. */
-export type Section = { startIndex: number; endIndex: number; headerIndex: number | null; layout: TableLayout | null };
+export type Section = {
+  startIndex: number;
+  endIndex: number;
+  headerIndex: number | null;
+  layout: TableLayout | null;
+  hasNumberedNotes?: boolean;
+};
 
 const SAMPLE_ROW_COUNT = 20;
 
-export function hasSeveralValues(cells: string[]): boolean {
+function hasSeveralValues(cells: string[]): boolean {
   return cells.findIndex(Boolean) !== cells.findLastIndex(Boolean);
 }
 
@@ -30,7 +37,15 @@ export function findSections(rows: string[][], names: NameReader, options: ReadO
   if (headers.length === 0) {
     const layout = createLayout(null, takeSampleRows(rows), names, options);
     const isTable = layout.name.length > 0 && layout.length !== null;
-    return [{ startIndex: 0, endIndex: rows.length, headerIndex: null, layout: isTable ? layout : null }];
+    return [
+      {
+        startIndex: 0,
+        endIndex: rows.length,
+        headerIndex: null,
+        layout: isTable ? layout : null,
+        hasNumberedNotes: areNotesNumbered(rows),
+      },
+    ];
   }
   return headers.map(({ header, index: headerIndex }, sectionIndex) => {
     const startIndex = sectionIndex === 0 ? 0 : headerIndex;

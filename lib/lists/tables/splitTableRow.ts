@@ -61,7 +61,7 @@ export function splitTableRow(cells: string[], layout: TableLayout, names: NameR
     splitProblems: excessText ? [{ code: 'unreadText', text: excessText }] : [],
   };
   if (layout.inference?.isAmbiguous) {
-    fields.splitProblems.push({ code: 'ambiguousNumbers', text: `${fields.lengthText}, ${fields.quantityText}` });
+    fields.splitProblems.push({ code: 'ambiguousNumbers', text: `${fields.lengthText}, ${fields.quantityText ?? 1}` });
   }
   return fields.nameReading.status === 'found' || designation === '' ? fields : mergeDescription(fields, names);
 }

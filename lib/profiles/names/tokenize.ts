@@ -32,11 +32,17 @@ const INCH_DENOMINATORS = [2, 4, 8, 16, 32, 64];
 const REWRITES: [RegExp, string][] = [
   [/[\u0300-\u036f]/g, ''],
   [/[ø⌀∅φ]/g, ' dia '],
+  [/ß/g, 'ss'],
   [/□/g, ' square '],
   [/\b([a-z])\.([a-z])\.([a-z])\b\.?/g, '$1$2$3 '], // I.P.N.
   [/([a-wyz])\.(?=\d)/g, '$1 '], // "ep.2", but not "x.250"
   [/\bhe[\s-]*(\d*)[\s-]*([abm])(?![a-z])/g, 'he$2 $1 '], // HE 200 A, HE-B 160
-  [/\ba (?=froid|chaud|ailette)/g, ''],
+  [/\ba (?=froid|chaud|aile)/g, ''],
+  [/\b4[ -]?k(?:an)?t\.?/g, 'vierkant '],
+  [/\b6[ -]?k(?:an)?t\.?/g, 'hex '],
+  [/\b(?:dou?ble|doppel|dubbele?)[ -]?te?\b/g, 'beam '],
+  [/\bo[/.]d\b/g, ' od '],
+  [/(\d) ?(?:#(?! ?\d)|(?:kg|lbs?)(?:\/(?:m|ft))?\b)/g, '$1 '], // The mass in "W6x15#" or "178x102x19kg"
   [/(mm|in)x/g, '$1 x'],
 ];
 

@@ -41,7 +41,7 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   { families: ['UB'], metricWords: 'ub ukb' },
   { families: ['UC'], metricWords: 'uc ukc' },
   { families: ['UB', 'UC'], metricWords: 'universal' },
-  { families: ['PFC'], metricWords: 'pfc' },
+  { families: ['PFC'], metricWords: 'pfc ukpfc' },
   { families: ['W'], words: 'w wf' },
   { families: ['WT'], words: 'wt' },
   { families: ['S'], words: 's' },
@@ -54,7 +54,7 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   {
     families: BEAMS,
     secondaryFamilies: CHANNELS,
-    words: 'beam column joist',
+    words: 'beam column joist rsj',
     metricWords: 'balk ligger kolom trager traeger stutze poutrelle poutre poteau viga vigueta pilar',
   },
   { families: ['UNP'], secondaryFamilies: CHANNELS, metricWords: 'u' },
@@ -64,7 +64,7 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   {
     families: ANGLES,
     words: 'angle equal unequal',
-    metricWords: `rsa ea ua ld hoek hoeklijn gelijkzijdig ongelijkzijdig winkel gleichschenklig ungleichschenklig
+    metricWords: `rsa rsea rsua uka ea ua ld lpn hoek hoeklijn gelijkzijdig ongelijkzijdig winkel gleichschenklig ungleichschenklig
       corniere egale inegale angular angulo`,
   },
   { families: ['Z_TUBE'], metricWords: 'z' },
@@ -72,9 +72,9 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
     families: LIPPED_TUBES,
     metricWords: 'window door flanged raam deur aanslag fenster tur anschlag menuiserie ailette carpinteria',
   },
-  { families: ['SHS'], metricWords: 'shs qr qro' },
+  { families: ['SHS'], metricWords: 'shs qr qro tc' },
   { families: ['RHS', 'SHS'], metricWords: 'rhs rr rro' },
-  { families: ['CHS'], metricWords: 'chs ro' },
+  { families: ['CHS'], metricWords: 'chs ro siederohr' },
   { families: ['SHS', 'RHS', 'CHS'], process: 'hotFinished', metricWords: 'msh' },
   { families: ['SHS', 'RHS'], process: 'hotFinished', metricWords: 'vkr' },
   { families: ['SHS', 'RHS'], process: 'coldFormed', metricWords: 'kkr' },
@@ -98,7 +98,7 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   {
     families: ['RHS', 'HSS', 'GAUGE', ...FLATS],
     words: 'rectangular rectangle rect',
-    metricWords: 'rechthoek rechthoekig rechthoekige rechteck rectangulaire',
+    metricWords: 'rechth rechthoek rechthoekig rechthoekige rechteck rectangulaire',
   },
   {
     families: [...ROUNDS, 'CHS', 'HSS_ROUND'],
@@ -107,8 +107,12 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
     metricWords: 'rd rond ronde rund redondo diametre diametro durchmesser',
   },
   { families: ROUNDS, words: 'rod rb', metricWords: 'varilla' },
-  { families: FLATS, words: 'flat fl fb strip', metricWords: 'plat platte flach band meplat pletina platina llanta' },
-  { families: ['HEX'], metricWords: 'hex hexagon hexagonal zeskant sechskant hexagone hexagono' },
+  {
+    families: FLATS,
+    words: 'flat fl flt fb pl plt strip',
+    metricWords: 'bl plat platte flach band meplat pletina platina llanta',
+  },
+  { families: ['HEX'], metricWords: 'sw hex hexagon hexagonal zeskant sechskant hexagone hexagono' },
   {
     families: [...FLATS, ...ROUNDS, ...SQUARES, 'HEX'],
     secondaryFamilies: [...ANGLES, 'T'],
@@ -127,7 +131,9 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   {
     words: `x by sch sched schedule ga gauge gage steel mild iron section shape profile structural flange wall thick formed finished rolled
       staal stalen ijzer profiel gevormd gewalst vervaardigd stahl eisen profil material gefertigt geformt gewalzt
-      fer acier de en ep epaisseur forme fini lamine perfil acero hierro estructural espesor conformado acabado laminado`,
+      fer acier de en ep epaisseur forme fini lamine perfil acero hierro estructural espesor conformado acabado laminado
+      ms hr black welded erw parallel zwart zwarte gelast gelaste schwarz geschweisst noir soude serrurier aile large
+      negro soldado simple`,
   },
 ];
 
