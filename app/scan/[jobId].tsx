@@ -1,0 +1,1 @@
+export { ScanJobScreen as default } from '@/components/scan/ScanJobScreen';

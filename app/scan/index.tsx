@@ -1,0 +1,1 @@
+export { ScanQueueScreen as default } from '@/components/scan/ScanQueueScreen';

@@ -1,0 +1,73 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { Image, type LayoutChangeEvent, View } from 'react-native';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType, useImageResolution } from 'react-native-zoom-toolkit';
+import { useLocale } from '@/contexts/SettingsContext';
+import { createStyles, IconButton, RADIUS, SPACE } from '../ui';
+
+const ZOOM_STEP = 2;
+const MAX_SCALE = 12;
+
+/** Fills its parent. It zooms by pinch, double tap or button. */
+export function PhotoViewer({ uri, extraControl }: { uri: string; extraControl?: ReactNode }): ReactElement {
+  const { translate } = useLocale();
+  const styles = useStyles();
+  const zoom = useRef<ResumableZoomRefType>(null);
+  const { resolution } = useImageResolution({ uri });
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const [rotationDeg, setRotationDeg] = useState(0);
+
+  const isSideways = rotationDeg % 180 !== 0;
+  const aspectRatio = resolution ? resolution.width / resolution.height : 1;
+  const frameSize = fitContainer(isSideways ? 1 / aspectRatio : aspectRatio, viewport);
+  const imageSize = isSideways ? { width: frameSize.height, height: frameSize.width } : frameSize;
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // A hidden viewer measures 0, and must keep its zoom.
+    if (layout.height > 0) setViewport(layout);
+  };
+  const zoomBy = (factor: number): void => zoom.current?.zoom(zoom.current.getState().scale * factor);
+  const rotatePhoto = (): void => {
+    zoom.current?.reset(false);
+    setRotationDeg((rotationDeg + 90) % 360);
+  };
+
+  return (
+    <View testID="scan-photo" style={styles.viewport} onLayout={handleLayout}>
+      {resolution && viewport.height > 0 ? (
+        <ResumableZoom ref={zoom} extendGestures maxScale={MAX_SCALE} style={styles.zoomArea}>
+          <View style={[styles.frame, frameSize]}>
+            <Image
+              source={{ uri }}
+              accessibilityLabel={translate('scan.photo')}
+              // Android may otherwise decode at the view's size, which blurs a zoomed photo.
+              resizeMethod="scale"
+              style={[imageSize, { transform: [{ rotate: `${rotationDeg}deg` }] }]}
+            />
+          </View>
+        </ResumableZoom>
+      ) : null}
+      <View style={styles.controls}>
+        <IconButton icon={ZoomOut} label={translate('common.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon={ZoomIn} label={translate('common.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
+        <IconButton icon={RotateCw} label={translate('scan.rotate')} onPress={rotatePhoto} />
+        {extraControl}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  viewport: { flex: 1, overflow: 'hidden', backgroundColor: colors.steel },
+  zoomArea: { position: 'absolute', inset: 0 },
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  controls: {
+    position: 'absolute',
+    right: SPACE.xs,
+    bottom: SPACE.xs,
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderRadius: RADIUS,
+  },
+}));
