@@ -31,8 +31,9 @@ function Pieces({ quantity, lengthMm, caption, mismatches = [] }: PiecesProps): 
   const { formatter } = useLocale();
   const isWrongLength = mismatches.includes('wrongLength');
   const isWrongGrade = mismatches.includes('wrongGrade');
+  const styles = useStyles();
   return (
-    <>
+    <View style={styles.pieces}>
       <Text variant={isWrongLength ? 'strong' : 'body'} color={isWrongLength ? 'error' : 'text'}>
         {formatPieces(quantity, lengthMm, formatter)}
       </Text>
@@ -41,7 +42,7 @@ function Pieces({ quantity, lengthMm, caption, mismatches = [] }: PiecesProps): 
           {caption}
         </Text>
       ) : null}
-    </>
+    </View>
   );
 }
 
@@ -150,6 +151,7 @@ const useStyles = createStyles((colors) => ({
   name: { maxWidth: '100%' },
   tags: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   columns: { flexDirection: 'row', gap: SPACE.md },
+  pieces: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   column: { flex: 1 },
   accessory: { position: 'absolute', top: 2, right: SPACE.xs },
 }));

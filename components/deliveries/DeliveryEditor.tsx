@@ -9,13 +9,14 @@ import { useDeliveryDraft } from '@/hooks/deliveries/useDeliveryDraft';
 import { useAction } from '@/hooks/useAction';
 import { useSheet } from '@/hooks/useSheet';
 import type { ScanJob } from '@/lib/scan';
-import { createEmptyLine, type Delivery, type DeliveryLine, MAX_NOTE_NUMBER_LENGTH } from '@/lib/scan/deliveries';
+import { createEmptyLine, type Delivery, type DeliveryLine } from '@/lib/scan/deliveries';
 import { DiscardScanButton } from '../scan/DiscardScanButton';
 import { PhotoSplit } from '../scan/PhotoSplit';
-import { Button, Row, Screen, SPACE, TextField, useConfirm, useLeaveGuard, VirtualList } from '../ui';
+import { Button, NO_VALUE, PickerField, Row, Screen, SPACE, useConfirm, useLeaveGuard, VirtualList } from '../ui';
 import { ComparisonReadout } from './ComparisonReadout';
 import { DeliveryLineSheet } from './DeliveryLineSheet';
 import { DraftRow, IncompleteLineRow } from './DraftRows';
+import { NoteNumberSheet } from './NoteNumberSheet';
 import { formatOrderName } from './OrderChooser';
 import type { OrderScreenProps } from './OrderRoute';
 
@@ -33,6 +34,7 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
   const draft = useDeliveryDraft(orderDeliveries, savedDelivery, scanJob?.lines);
   const { delivery, comparison, incompleteLines } = draft;
   const lineSheet = useSheet<DeliveryLine>();
+  const noteNumberSheet = useSheet();
   const { allowLeaving } = useLeaveGuard(draft.isDirty);
   const { createId } = useStore();
   const isChecklist = !savedDelivery && !scanJob;
@@ -51,21 +53,19 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
     router.dismissTo(`/request/${delivery.requestId}/delivery`);
   });
 
-  const header = (
-    <>
-      <View style={styles.controls}>
-        <TextField
-          label={translate('deliveries.noteNumber')}
-          value={delivery.noteNumber}
-          onChange={draft.setNoteNumber}
-          maxLength={MAX_NOTE_NUMBER_LENGTH}
-          autoCorrect={false}
-        />
-      </View>
-      {incompleteLines.map((line) => (
-        <IncompleteLineRow key={line.id} line={line} onEditLine={lineSheet.open} />
-      ))}
-    </>
+  const listFooter = (
+    <View style={styles.controls}>
+      <Button
+        icon={Plus}
+        label={translate('projects.addLine')}
+        onPress={() => lineSheet.open(createEmptyLine(createId()))}
+      />
+      <PickerField
+        label={translate('deliveries.noteNumber')}
+        text={delivery.noteNumber || NO_VALUE}
+        onPress={noteNumberSheet.open}
+      />
+    </View>
   );
   const list = (
     <VirtualList
@@ -74,16 +74,14 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
       renderItem={({ item }) => (
         <DraftRow row={item} draft={draft} isChecklist={isChecklist} onEditLine={lineSheet.open} />
       )}
-      ListHeaderComponent={header}
-      ListFooterComponent={
-        <View style={styles.controls}>
-          <Button
-            icon={Plus}
-            label={translate('projects.addLine')}
-            onPress={() => lineSheet.open(createEmptyLine(createId()))}
-          />
-        </View>
+      ListHeaderComponent={
+        <>
+          {incompleteLines.map((line) => (
+            <IncompleteLineRow key={line.id} line={line} onEditLine={lineSheet.open} />
+          ))}
+        </>
       }
+      ListFooterComponent={listFooter}
     />
   );
 
@@ -109,6 +107,7 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
       }
     >
       {scanJob ? <PhotoSplit job={scanJob}>{list}</PhotoSplit> : list}
+      <NoteNumberSheet draft={draft} isOpen={noteNumberSheet.isOpen} onClose={noteNumberSheet.close} />
       {lineSheet.subject ? (
         <DeliveryLineSheet
           key={lineSheet.openCount}

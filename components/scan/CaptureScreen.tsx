@@ -107,9 +107,11 @@ export function CaptureScreen({ title, subtitle, target }: CaptureScreenProps): 
       pinned={<ScansLeft />}
       footer={
         <>
-          <Text variant="caption" color="textMuted" style={styles.hint}>
-            {translate(photo ? 'scan.previewHint' : 'scan.framingHint')}
-          </Text>
+          {photo || status === 'granted' ? (
+            <Text variant="caption" color="textMuted" style={styles.hint}>
+              {translate(photo ? 'scan.previewHint' : 'scan.framingHint')}
+            </Text>
+          ) : null}
           {buttons}
         </>
       }

@@ -7,11 +7,11 @@ import { useLocale } from '@/contexts/SettingsContext';
 import { useScanPhotoUri } from '@/hooks/scan/useScanJobs';
 import type { ScanJob } from '@/lib/scan';
 import { Button, createStyles, IconButton, useIsWide } from '../ui';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoViewer, type PhotoViewerProps } from './PhotoViewer';
 
-export function JobPhoto({ job, extraControl }: { job: ScanJob; extraControl?: ReactNode }): ReactNode {
+export function JobPhoto({ job, ...viewerProps }: { job: ScanJob } & Omit<PhotoViewerProps, 'uri'>): ReactNode {
   const uri = useScanPhotoUri(job).data;
-  return uri ? <PhotoViewer uri={uri} extraControl={extraControl} /> : null;
+  return uri ? <PhotoViewer uri={uri} {...viewerProps} /> : null;
 }
 
 /** Keeps the job's photo in view: beside `children` when wide, else above them, where it can be hidden. */
@@ -40,7 +40,7 @@ export function PhotoSplit({ job, children }: { job: ScanJob; children: ReactNod
     );
     return (
       <View style={[styles.topPane, isKeyboardVisible ? styles.collapsed : null]}>
-        <JobPhoto job={job} extraControl={hideButton} />
+        <JobPhoto job={job} isFittedToWidth extraControl={hideButton} />
       </View>
     );
   };

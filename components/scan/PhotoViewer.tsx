@@ -10,8 +10,15 @@ import { createStyles, IconButton, RADIUS, SPACE } from '../ui';
 const ZOOM_STEP = 2;
 const MAX_SCALE = 12;
 
+export type PhotoViewerProps = {
+  uri: string;
+  /** Starts zoomed to the top of the photo at full width, for a viewer too low to show a whole page legibly. */
+  isFittedToWidth?: boolean;
+  extraControl?: ReactNode;
+};
+
 /** Fills its parent. It zooms by pinch, double tap or button. */
-export function PhotoViewer({ uri, extraControl }: { uri: string; extraControl?: ReactNode }): ReactElement {
+export function PhotoViewer({ uri, isFittedToWidth, extraControl }: PhotoViewerProps): ReactElement {
   const { translate } = useLocale();
   const styles = useStyles();
   const zoom = useRef<ResumableZoomRefType>(null);
@@ -24,20 +31,23 @@ export function PhotoViewer({ uri, extraControl }: { uri: string; extraControl?:
   const frameSize = fitContainer(isSideways ? 1 / aspectRatio : aspectRatio, viewport);
   const imageSize = isSideways ? { width: frameSize.height, height: frameSize.width } : frameSize;
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    // A hidden viewer measures 0, and must keep its zoom.
+    // A hidden viewer measures 0.
     if (layout.height > 0) setViewport(layout);
   };
   const zoomBy = (factor: number): void => zoom.current?.zoom(zoom.current.getState().scale * factor);
-  const rotatePhoto = (): void => {
-    zoom.current?.reset(false);
-    setRotationDeg((rotationDeg + 90) % 360);
+  const rotatePhoto = (): void => setRotationDeg((rotationDeg + 90) % 360);
+  const resetZoom = (): void => {
+    const scale = isFittedToWidth ? viewport.width / frameSize.width : 1;
+    const translateY = (frameSize.height * scale - viewport.height) / 2;
+    // ResumableZoom clamps to sizes that it measures in the same layout pass.
+    requestAnimationFrame(() => zoom.current?.setTransformState({ scale, translateX: 0, translateY }, false));
   };
 
   return (
     <View testID="scan-photo" style={styles.viewport} onLayout={handleLayout}>
       {resolution && viewport.height > 0 ? (
         <ResumableZoom ref={zoom} extendGestures maxScale={MAX_SCALE} style={styles.zoomArea}>
-          <View style={[styles.frame, frameSize]}>
+          <View style={[styles.frame, frameSize]} onLayout={resetZoom}>
             <Image
               source={{ uri }}
               accessibilityLabel={translate('scan.photo')}

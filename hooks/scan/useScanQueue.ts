@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -7,6 +7,13 @@ import { useStore } from '@/contexts/StoreContext';
 import { useToast } from '@/contexts/ToastContext';
 import { drainScanQueue, isJobPending, type ScanJob } from '@/lib/scan';
 import { useIsOnline, useScanJobs } from './useScanJobs';
+
+async function refreshScanQueries(queryClient: QueryClient): Promise<void> {
+  // Invalidation alone does not restart a query's first fetch, which may have read the job before it changed.
+  await queryClient.cancelQueries({ queryKey: ['scanJobs'] });
+  await queryClient.invalidateQueries({ queryKey: ['scanJobs'] });
+  await queryClient.invalidateQueries({ queryKey: ['entitlement'] });
+}
 
 /** Drains the queue whenever there may be something to send. Use it once, at the root. */
 export function useScanQueue(onJobSettled: (job: ScanJob) => void): void {
@@ -26,8 +33,7 @@ export function useScanQueue(onJobSettled: (job: ScanJob) => void): void {
     networkMode: 'always',
     mutationFn: () =>
       drainScanQueue(store, services, (job) => {
-        void queryClient.invalidateQueries({ queryKey: ['scanJobs'] });
-        void queryClient.invalidateQueries({ queryKey: ['entitlement'] });
+        void refreshScanQueries(queryClient);
         if (!isJobPending(job)) onJobSettled(job);
       }),
     onError(error): void {

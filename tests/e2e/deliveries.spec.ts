@@ -18,7 +18,7 @@ function getRow(app, text) {
 test('correcting a misread length removes its difference', async ({ app }) => {
   await app.press('Scan note');
   await scanFirstPhoto(app);
-  await expect(getRow(app, '1890 mm')).toContainText('Wrong length: 6');
+  await expect(getRow(app, '1890 mm')).toContainText('6 × wrong length');
 
   await getRow(app, '1890 mm').getByText('Check the reading').click();
   await app.fillFields({ Length: '1,89 m' });
@@ -31,8 +31,11 @@ test('correcting a misread length removes its difference', async ({ app }) => {
 test('deliveries that are ticked off by hand fill the order', async ({ app }) => {
   await app.press('Tick off by hand');
   await app.getByRole('checkbox', /HEA 160/).click();
+  await app.press(/^Delivery note number/);
+  await app.fillFields({ 'Delivery note number (optional)': 'PB-58290' });
+  await app.press('Done');
   await app.press('Save delivery');
-  await expect(app.getByTestId('delivery-row')).toContainText(['2 pieces', '4 pieces']);
+  await expect(app.getByTestId('delivery-row').last()).toContainText(/PB-58290.*4 pieces/);
 
   await app.press('Tick off by hand');
   await app.press('Tick all');

@@ -236,18 +236,18 @@ export const deliveryDifference = {
     es: 'No pedido: {{pieceCount}}',
   },
   wrongLength: {
-    en: 'Wrong length: {{pieceCount}}',
-    nl: 'Verkeerde lengte: {{pieceCount}}',
-    de: 'Falsche Länge: {{pieceCount}}',
-    fr: 'Mauvaise longueur : {{pieceCount}}',
-    es: 'Longitud incorrecta: {{pieceCount}}',
+    en: '{{pieceCount}} × wrong length',
+    nl: '{{pieceCount}} × verkeerde lengte',
+    de: '{{pieceCount}} × falsche Länge',
+    fr: '{{pieceCount}} × mauvaise longueur',
+    es: '{{pieceCount}} × longitud incorrecta',
   },
   wrongGrade: {
-    en: 'Wrong grade: {{pieceCount}}',
-    nl: 'Verkeerde staalsoort: {{pieceCount}}',
-    de: 'Falsche Stahlsorte: {{pieceCount}}',
-    fr: 'Mauvaise nuance : {{pieceCount}}',
-    es: 'Calidad incorrecta: {{pieceCount}}',
+    en: '{{pieceCount}} × wrong grade',
+    nl: '{{pieceCount}} × verkeerde staalsoort',
+    de: '{{pieceCount}} × falsche Stahlsorte',
+    fr: '{{pieceCount}} × mauvaise nuance',
+    es: '{{pieceCount}} × calidad incorrecta',
   },
 } satisfies Messages;
 
