@@ -48,7 +48,7 @@ export function addRun(packing: Packing, { bin, pieces }: Pattern, count: number
   for (const item of pieces) packing.demands[item.index] = getDemand(packing, item) - count;
 }
 
-export function getPatternKey({ bin, pieces }: Pattern): string {
+function getPatternKey({ bin, pieces }: Pattern): string {
   return `${bin.index}:${pieces.map((item) => item.index).join()}`;
 }
 
@@ -86,7 +86,7 @@ export function measureLoad({ bin, pieces }: Pattern): number {
   return pieces.reduce((load, item) => load + getSizeInBin(item, bin), 0);
 }
 
-export function measureCost({ runs }: Packing): number {
+export function measureCost({ runs }: Pick<Packing, 'runs'>): number {
   return sumBy(runs, ({ bin, count }) => bin.cost * count);
 }
 

@@ -1,15 +1,57 @@
+import { searchByDiving } from './diving';
+import { searchByEjection } from './ejectionSearch';
 import { packFirstFit } from './firstFit';
+import { interleaveSteps } from './interleave';
 import { createPacking, measureCost, type Packing, type Problem, type Steps } from './model';
+import { refinePacking } from './refine';
+import { createSearchState, isOptimal, listTargets, offerPacking, type SearchState } from './searchState';
+import { packFullestFirst } from './subsetSum';
 
 export type SolverResult = { packing: Packing; lowerBound: number; firstFitCost: number; isOptimal: boolean };
+
+/** `improve` resumes the search and ends only with proof. Until it has run, `finish` gives plain first-fit. */
 export type Solver = { improve: () => Steps; finish: () => Steps<SolverResult> };
 
+/** The basis inverse grows with the square of the row count, and beyond this no relaxation ends in time. */
+const MAX_RELAXATION_ROW_COUNT = 300;
+/** Refining takes a share of the work that the search took, so that an easy job stays instant. */
+const REFINE_ATTEMPTS = { min: 6, max: 100, workEach: 10_000 };
+
+function* searchBetterPackings(state: SearchState): Steps {
+  const { problem } = state;
+  yield* listTargets(state);
+  offerPacking(state, yield* packFullestFirst(problem, createPacking(problem)));
+  const isRelaxable = problem.items.length + problem.bins.length <= MAX_RELAXATION_ROW_COUNT;
+  yield* interleaveSteps(isRelaxable ? [searchByDiving(state), searchByEjection(state)] : [searchByEjection(state)]);
+}
+
 export function* startSolver(problem: Problem): Steps<Solver> {
-  const packing = yield* packFirstFit(problem, createPacking(problem));
+  const state = createSearchState(problem);
+  offerPacking(state, yield* packFirstFit(problem, createPacking(problem)));
+  const firstFitCost = measureCost(state.best);
+  const search = searchBetterPackings(state);
+  let hasSearched = false;
+  let searchWork = 0;
   return {
-    *improve() {},
+    *improve() {
+      hasSearched = true;
+      while (!isOptimal(state)) {
+        const work = search.next().value ?? 0;
+        searchWork += work;
+        yield work;
+      }
+    },
     *finish() {
-      return { packing, lowerBound: 0, firstFitCost: measureCost(packing), isOptimal: false };
+      const { min, max, workEach } = REFINE_ATTEMPTS;
+      const attemptCount = Math.min(max, min + searchWork / workEach);
+      const packing = hasSearched ? yield* refinePacking(problem, state.best, attemptCount) : state.best;
+      offerPacking(state, packing);
+      return {
+        packing,
+        lowerBound: Math.min(state.lowerBound, state.bestCost),
+        firstFitCost,
+        isOptimal: isOptimal(state),
+      };
     },
   };
 }
