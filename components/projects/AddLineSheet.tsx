@@ -11,6 +11,7 @@ import type { SheetState } from '@/hooks/useSheet';
 import { useSubmit } from '@/hooks/useSubmit';
 import { formatProfileName, getProfile, listProfileQualifiers, type Profile } from '@/lib/profiles';
 import { createLineDefaults, enterLine, type LineInput } from '@/lib/projects';
+import { OffcutWarning } from '../cutting/OffcutWarning';
 import { Banner, Button, Row, Sheet, SheetCloseButton, type SheetControl } from '../ui';
 import { LineFields, LineWeightReadout } from './LineFields';
 import { ProjectTargetField } from './ProjectTargetField';
@@ -25,6 +26,8 @@ function AddLineForm({ defaults, projectId, ...control }: AddLineFormProps): Rea
   const lineForm = useLineForm(defaults);
   const { form } = lineForm;
   const [addedMessage, setAddedMessage] = useState<string>();
+  // Keeps the offcut warning up after the form has emptied for the next length.
+  const [addedLine, setAddedLine] = useState<LineInput>();
   const profile = getProfile(defaults.profileId);
 
   const submit = useSubmit(form, 'paid', async (line) => {
@@ -37,6 +40,7 @@ function AddLineForm({ defaults, projectId, ...control }: AddLineFormProps): Rea
     if (projectId) {
       // Inside a project the sheet stays open, ready for the next length.
       setAddedMessage(message);
+      setAddedLine(line);
       form.reset({ ...line, lengthMm: Number.NaN, quantity: 1, mark: '' }, { keepFieldsRef: true });
       form.setFocus('lengthMm');
       return;
@@ -59,6 +63,7 @@ function AddLineForm({ defaults, projectId, ...control }: AddLineFormProps): Rea
       {projectId ? null : <ProjectTargetField state={targetState} />}
       {addedMessage ? <Banner tone="success" message={addedMessage} /> : null}
       <LineFields lineForm={lineForm} profile={profile} onSubmit={submit.run} />
+      <OffcutWarning line={lineForm.line ?? addedLine} projectId={targetState.target.projectId} />
       <Row>
         {projectId ? <SheetCloseButton label={translate('common.done')} /> : null}
         <Button

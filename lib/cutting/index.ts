@@ -1,10 +1,16 @@
+export * from './barDrawing';
+export * from './formatPlan';
 export type * from './job';
 export * from './offcuts';
 export * from './plan';
 export { DEFAULT_BUDGET_MS, planCuts } from './planCuts';
+export * from './planDocument';
 export * from './planInputs';
 export * from './planProject';
 export { type CutAddress, hasSavedPlan, loadSavedPlan, setCutTicked } from './planRepository';
+export * from './planRows';
 export * from './planSettings';
 export * from './purchaseList';
 export * from './savePlan';
+export * from './totals';
+export * from './working';

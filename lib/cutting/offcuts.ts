@@ -5,6 +5,7 @@ import type { OffcutRow } from '../db/tables/cutting';
 import { TOLERANCE_MM } from '../geometry';
 import { UserError } from '../i18n/userError';
 import { lineInputSchema } from '../projects/line';
+import { groupByProfile } from '../projects/totals';
 import { getProfileKey, PLAN_LIMITS, type ProfileAndGrade } from './planSettings';
 
 export const OFFCUT_LIMITS = {
@@ -42,6 +43,16 @@ export function listOffcutRecords({ db }: Store): Promise<Offcut[]> {
 /** The offcuts that are free to use, shortest first. */
 export async function listOffcuts(store: Store): Promise<Offcut[]> {
   return (await listOffcutRecords(store)).filter((offcut) => offcut.quantity > 0);
+}
+
+/** By family, then from light to heavy. Offcuts of one profile and grade keep their order. */
+export function sortOffcutsByProfile(offcuts: Offcut[]): Offcut[] {
+  return groupByProfile(offcuts)
+    .sort(
+      ({ profile: first }, { profile: second }) =>
+        first.family.localeCompare(second.family) || first.massKgPerM - second.massKgPerM,
+    )
+    .flatMap((group) => group.lines);
 }
 
 /** The offcuts that a piece of `line` could be cut from. A project's own leftovers do not count. */

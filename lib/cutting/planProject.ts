@@ -1,5 +1,6 @@
 import { TOLERANCE_MM } from '../geometry';
 import { UserError } from '../i18n/userError';
+import type { LineInput } from '../projects/line';
 import { groupByProfile } from '../projects/totals';
 import { computeCutWidthMm, type CutBar } from './job';
 import type { BarPieces, Pieces, PlanBar, ProfilePlan, ProjectPlan } from './plan';
@@ -9,7 +10,7 @@ import { getProfileStock, PLAN_LIMITS, type PlanSettings, type ProfileAndGrade }
 import { limitSteps, runInSlices, type SearchOptions } from './slices';
 import { interleaveSteps } from './solver/interleave';
 import type { Steps } from './solver/model';
-import { sumBy } from './sum';
+import { countPieces, sumNewStockMm } from './totals';
 
 /** Each call continues the search and resolves to the best plan so far. A budget of 0 gives first-fit. */
 export type ProjectSearch = (options: SearchOptions) => Promise<ProjectPlan>;
@@ -77,14 +78,9 @@ function toPlanBar(bar: CutBar, parts: Pieces[], { kerfMm, trimMm, minOffcutMm }
 
 function* startProfileSearch(
   profile: ProfileAndGrade,
-  lines: Pieces[],
-  inputs: PlanInputs,
+  { lines, keptBars, offcuts }: Pick<PlanInputs, 'lines' | 'keptBars' | 'offcuts'>,
   settings: PlanSettings,
 ): Steps<ProfileSearch> {
-  const isSameProfile = ({ profileId, gradeCode }: ProfileAndGrade): boolean =>
-    profileId === profile.profileId && gradeCode === profile.gradeCode;
-  const keptBars = inputs.keptBars.filter(isSameProfile);
-  const keptStockMm = sumBy(keptBars, (bar) => (bar.sourceOffcutId === null ? bar.stockMm * bar.count : 0));
   const { open, surplus } = subtractKeptPieces(lines, keptBars);
   yield lines.length;
   const search = yield* startCutSearch({
@@ -94,7 +90,7 @@ function* startProfileSearch(
       sawAngleDeg: getSawAngleDeg(part),
     })),
     stock: getProfileStock(settings, profile),
-    offcuts: settings.usesOffcuts ? inputs.offcuts.filter(isSameProfile) : [],
+    offcuts: settings.usesOffcuts ? offcuts : [],
     kerfMm: settings.kerfMm,
     trimMm: settings.trimMm,
   });
@@ -120,27 +116,37 @@ function* startProfileSearch(
         })),
         surplus,
         provenOptimal: plan.provenOptimal,
-        lowerBoundMm: keptStockMm + plan.lowerBoundMm,
+        lowerBoundMm: sumNewStockMm(keptBars) + plan.lowerBoundMm,
         savingMm: plan.savingMm,
       };
     },
   };
 }
 
+export function isPlannable(lines: LineInput[]): boolean {
+  const { maxPieceCount, maxLinesPerProfile } = PLAN_LIMITS;
+  return (
+    countPieces(lines) <= maxPieceCount &&
+    groupByProfile(lines).every((group) => group.lines.length <= maxLinesPerProfile)
+  );
+}
+
 /** Starts one search per profile and grade. Rejects with a UserError if the project exceeds `PLAN_LIMITS`. */
 export async function startProjectSearch(inputs: PlanInputs, settings: PlanSettings): Promise<ProjectSearch> {
-  const { maxPieceCount, maxLinesPerProfile } = PLAN_LIMITS;
-  const groups = groupByProfile(inputs.lines);
-  const pieceCount = sumBy(inputs.lines, (line) => line.quantity);
-  if (pieceCount > maxPieceCount || groups.some(({ lines }) => lines.length > maxLinesPerProfile)) {
-    throw new UserError('cutting.tooLarge', { maxPieceCount, maxLinesPerProfile });
-  }
-
+  if (!isPlannable(inputs.lines)) throw new UserError('cutting.tooLarge', PLAN_LIMITS);
   const searches: ProfileSearch[] = [];
   function* startSearches(): Steps {
-    for (const { profile, grade, lines } of groups) {
+    // A profile whose lines are all gone stays in the plan while it has kept bars.
+    for (const { profile, grade, lines: members } of groupByProfile([...inputs.lines, ...inputs.keptBars])) {
+      const profileInputs = {
+        lines: members.filter((member) => 'endCuts' in member),
+        keptBars: members.filter((member) => 'pieces' in member),
+        offcuts: inputs.offcuts.filter(
+          ({ profileId, gradeCode }) => profileId === profile.id && gradeCode === grade.code,
+        ),
+      };
       searches.push(
-        yield* startProfileSearch({ profileId: profile.id, gradeCode: grade.code }, lines, inputs, settings),
+        yield* startProfileSearch({ profileId: profile.id, gradeCode: grade.code }, profileInputs, settings),
       );
     }
   }

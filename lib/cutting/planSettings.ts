@@ -9,6 +9,7 @@ export const PLAN_LIMITS = {
   maxStockCount: 9999,
   maxPieceCount: 100_000,
   maxLinesPerProfile: 2000,
+  maxPdfDrawingCount: 2000,
 };
 
 const kerfSchema = z.number().check(z.minimum(0), z.maximum(PLAN_LIMITS.maxKerfMm));
@@ -57,4 +58,15 @@ export function createPlanSettings({ defaultKerfMm, defaultStockMm, minOffcutMm 
 
 export function getProfileStock(settings: PlanSettings, profile: ProfileAndGrade): PlanSettings['stock'] {
   return settings.stockByProfile[getProfileKey(profile)] ?? settings.stock;
+}
+
+/** Stock equal to the plan's own makes the profile follow the plan again. */
+export function setProfileStock(
+  settings: PlanSettings,
+  profile: ProfileAndGrade,
+  stock: PlanSettings['stock'],
+): PlanSettings {
+  const stockByProfile = { ...settings.stockByProfile, [getProfileKey(profile)]: stock };
+  if (JSON.stringify(stock) === JSON.stringify(settings.stock)) delete stockByProfile[getProfileKey(profile)];
+  return { ...settings, stockByProfile };
 }

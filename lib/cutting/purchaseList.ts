@@ -6,6 +6,7 @@ import { loadPlanInputs } from './planInputs';
 import { planProject } from './planProject';
 import type { ProfileAndGrade } from './planSettings';
 import { sumBy } from './sum';
+import { countPieces } from './totals';
 
 export type PurchaseBars = ProfileAndGrade & { lengthMm: number; quantity: number };
 
@@ -46,7 +47,7 @@ export async function loadPurchaseList(store: Store, projectId: string): Promise
     uncoveredLines: plan.profiles.flatMap(({ profileId, gradeCode, unplaced }) =>
       unplaced.map(({ reason, ...pieces }) => ({ profileId, gradeCode, ...pieces })),
     ),
-    offcutPieceCount: sumBy(offcutBars, (bar) => bar.count * sumBy(bar.pieces, (pieces) => pieces.quantity)),
+    offcutPieceCount: sumBy(offcutBars, (bar) => bar.count * countPieces(bar.pieces)),
     wasReplanned: isStale,
   };
 }

@@ -1,0 +1,1 @@
+export { OffcutsScreen as default } from '@/components/cutting/OffcutsScreen';

@@ -1,0 +1,1 @@
+export { SawSettingsScreen as default } from '@/components/cutting/SawSettingsScreen';

@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { useLocale } from '@/contexts/SettingsContext';
+import {
+  formatLengths,
+  formatStock,
+  listBarsToBuy,
+  listUnplacedWarnings,
+  type PlanSettings,
+  type ProfilePlan,
+  sumNewStockMm,
+} from '@/lib/cutting';
+import { formatProfileName, getProfile, listProfileQualifiers } from '@/lib/profiles';
+import { computeLineMassKg } from '@/lib/projects';
+import { SectionThumbnail } from '../library/ProfileRow';
+import { ListRow, Text } from '../ui';
+
+type PurchaseRowProps = {
+  profilePlan: ProfilePlan;
+  /** Set if the profile does not follow the stock of the plan. */
+  ownStock: PlanSettings['stock'] | undefined;
+  onSelect: (profilePlan: ProfilePlan) => void;
+};
+
+/** The bars to buy for one profile, and its lines that no bar covers. */
+export const PurchaseRow = memo(function PurchaseRow({
+  profilePlan,
+  ownStock,
+  onSelect,
+}: PurchaseRowProps): ReactElement {
+  const locale = useLocale();
+  const { translate, formatter } = locale;
+  const profile = getProfile(profilePlan.profileId);
+  const barTexts = listBarsToBuy(profilePlan).map((bars) => formatLengths(bars, locale));
+  const warnings = listUnplacedWarnings(profilePlan, locale);
+  const massKg = computeLineMassKg({ ...profilePlan, lengthMm: sumNewStockMm(profilePlan.bars), quantity: 1 });
+  return (
+    <ListRow
+      testID="purchase-row"
+      leading={<SectionThumbnail profile={profile} />}
+      title={formatProfileName(profile, translate)}
+      subtitle={[profilePlan.gradeCode, ...listProfileQualifiers(profile, translate)].join(' · ')}
+      value={barTexts.join('\n')}
+      valueCaption={formatter.formatQuantity(massKg, 'kg')}
+      onPress={() => onSelect(profilePlan)}
+    >
+      {ownStock ? (
+        <Text variant="caption" color="textMuted">
+          {translate('cutting.ownStock', { stock: formatStock(ownStock, locale) })}
+        </Text>
+      ) : null}
+      {barTexts.length + warnings.length === 0 ? (
+        <Text variant="label" color="success">
+          {translate('cutting.allFromOffcuts')}
+        </Text>
+      ) : null}
+      {warnings.length > 0 ? (
+        <Text variant="label" color="warning">
+          {warnings.join('\n')}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+});
