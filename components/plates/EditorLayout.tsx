@@ -7,6 +7,8 @@ import { SPACE, TOUCH_TARGET, useIsWide } from '../ui';
 type EditorLayoutProps = {
   isSketching: boolean;
   renderCanvas: (isCompact: boolean) => ReactNode;
+  /** On a phone, the readout makes way for the form of a selection. */
+  hasSelection: boolean;
   readout: ReactNode;
   /** A change of key shows the form from its top. */
   formKey: string;
@@ -24,7 +26,14 @@ const WIDE_FORM_WIDTH = 400;
 const KEYBOARD_CLEARANCE = 72;
 
 /** The canvas stays in view, above the form or beside it, and only the form scrolls. */
-export function EditorLayout({ isSketching, renderCanvas, readout, formKey, form }: EditorLayoutProps): ReactElement {
+export function EditorLayout({
+  isSketching,
+  renderCanvas,
+  hasSelection,
+  readout,
+  formKey,
+  form,
+}: EditorLayoutProps): ReactElement {
   const isWide = useIsWide();
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -38,11 +47,12 @@ export function EditorLayout({ isSketching, renderCanvas, readout, formKey, form
       <View style={[styles.fill, isWide ? styles.row : null]}>
         <View
           testID="plate-canvas-pane"
-          style={isWide ? [styles.fill, { maxHeight: height - keyboardHeight }] : { height: canvasHeight }}
+          style={isWide ? [styles.fill, { marginBottom: keyboardHeight }] : { height: canvasHeight }}
         >
           {renderCanvas(isCompact)}
         </View>
         <View style={isWide ? styles.wideForm : styles.fill}>
+          {isWide ? readout : null}
           <KeyboardAwareScrollView
             key={formKey}
             tabIndex={0}
@@ -50,7 +60,7 @@ export function EditorLayout({ isSketching, renderCanvas, readout, formKey, form
             bottomOffset={KEYBOARD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
           >
-            {readout}
+            {isWide || hasSelection ? null : readout}
             <View style={styles.form}>{form}</View>
           </KeyboardAwareScrollView>
         </View>

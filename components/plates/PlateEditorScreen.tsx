@@ -111,7 +111,8 @@ export function PlateEditorScreen({ initialMode, initialDraft, openedPlate }: Pl
         renderCanvas={(isCompact) => (
           <PlateCanvas editor={editor} isSketching={isSketching} gridMm={gridMm} isCompact={isCompact} />
         )}
-        readout={selection || isBlank ? null : <PlateReadout result={result} />}
+        hasSelection={selection !== null}
+        readout={isBlank ? null : <PlateReadout result={result} />}
         formKey={JSON.stringify([mode, selection])}
         form={selection ? <SelectionForm editor={editor} selection={selection} /> : overview}
       />

@@ -3,12 +3,13 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Sigma from 'lucide-react-native/icons/sigma';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useSheet } from '@/hooks/useSheet';
+import type { SavedPlate } from '@/lib/plates';
 import type { Line, ProjectContents } from '@/lib/projects';
-import { PlateRow } from '../plates/PlateRow';
+import { ProjectPlateRow } from '../plates/ProjectPlateRow';
 import { ProjectRequests } from '../requests/ProjectRequests';
 import { Button, EmptyState, IconButton, ListHeading, ListRow, Screen, SPACE, Text, VirtualList } from '../ui';
 import { EditLineSheet } from './EditLineSheet';
@@ -24,6 +25,14 @@ export function ProjectScreen({ contents }: { contents: ProjectContents }): Reac
   const detailsSheet = useSheet();
   const lineSheet = useSheet<Line>();
   const openMenu = useProjectMenu(contents, detailsSheet.open);
+  const rows = useMemo(() => [...plates, ...lines], [plates, lines]);
+  const renderRow = (row: SavedPlate | Line): ReactElement => (
+    <>
+      {row === plates[0] ? <ListHeading>{translate('plates.plates')}</ListHeading> : null}
+      {row === lines[0] ? <ListHeading>{translate('projects.cutList')}</ListHeading> : null}
+      {'geometry' in row ? <ProjectPlateRow plate={row} /> : <LineRow line={row} onSelect={lineSheet.open} />}
+    </>
+  );
   return (
     <Screen
       layout="fill"
@@ -41,9 +50,10 @@ export function ProjectScreen({ contents }: { contents: ProjectContents }): Reac
     >
       <VirtualList
         testID="line-list"
-        data={lines}
-        keyExtractor={(line) => line.id}
-        renderItem={({ item }) => <LineRow line={item} onSelect={lineSheet.open} />}
+        data={rows}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => ('geometry' in row ? 'plate' : 'line')}
+        renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={
           <>
             <ProjectActions contents={contents} />
@@ -61,21 +71,14 @@ export function ProjectScreen({ contents }: { contents: ProjectContents }): Reac
                 {project.notes}
               </Text>
             ) : null}
-            {plates.length > 0 ? <ListHeading>{translate('plates.plates')}</ListHeading> : null}
-            {plates.map((plate) => (
-              <PlateRow key={plate.id} plate={plate} />
-            ))}
-            {lines.length > 0 ? <ListHeading>{translate('projects.cutList')}</ListHeading> : null}
           </>
         }
         ListEmptyComponent={
-          plates.length > 0 ? null : (
-            <EmptyState
-              icon={ListPlus}
-              title={translate('projects.noLinesTitle')}
-              message={translate('projects.noLinesMessage')}
-            />
-          )
+          <EmptyState
+            icon={ListPlus}
+            title={translate('projects.noLinesTitle')}
+            message={translate('projects.noLinesMessage')}
+          />
         }
       />
       <ProjectSheet

@@ -66,10 +66,14 @@ export function usePlateEditor(initialDraft: PlateDraft): PlateEditor {
     setActivePath(undefined);
     setSelection(nextSelection);
   };
-  // The selected part may not exist in the restored draft.
   const restoreDraft = (restore: (previous: History<PlateDraft>) => History<PlateDraft>): void => {
-    changeSelection(null);
-    setHistory(restore);
+    const restored = restore(history);
+    setHistory(restored);
+    // Any other selection may not exist in the restored draft.
+    const isFeatureSelected =
+      typeof selection?.part === 'number' && (selection.edgeIndex ?? selection.cornerIndex) === undefined;
+    const hasSameFeatureCount = restored.present.geometry.features.length === draft.geometry.features.length;
+    if (!isFeatureSelected || !hasSameFeatureCount) changeSelection(null);
   };
 
   return {

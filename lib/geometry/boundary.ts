@@ -75,9 +75,9 @@ export function listEdgeGapsMm(first: Boundary, second: Boundary): number[] {
   return first.edges.map(({ shape, bounds }) => measureShapeGapMm(shape, bounds, second));
 }
 
-/** False if the polygon crosses or touches itself, or encloses no area. */
-export function isSimplePolygon(contour: Contour): boolean {
-  if (contour.length < 3 || measureAreaMm2(contour) <= TOLERANCE_MM) return false;
+/** False if the contour crosses or touches itself, or encloses no area. */
+export function isSimpleContour(contour: Contour): boolean {
+  if (measureAreaMm2(contour) <= TOLERANCE_MM) return false;
   let isSimple = true;
   visitNearPairs(createBoundary(contour).edges, TOLERANCE_MM, (first, second) => {
     const indexDistance = Math.abs(first.index - second.index);

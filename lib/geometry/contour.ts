@@ -57,13 +57,18 @@ export function listEdges(contour: Contour): Edge[] {
   return contour.map((vertex, index) => createEdge(vertex, getCyclicItem(contour, index + 1)));
 }
 
+/** The point at `fraction` of an edge's length. */
+export function getEdgePoint(edge: Edge, fraction: number): Point {
+  if (edge.kind === 'arc') return getPolarPoint(edge.center, edge.radiusMm, edge.startRad + fraction * edge.sweepRad);
+  const { start, end } = edge;
+  return { xMm: start.xMm + fraction * (end.xMm - start.xMm), yMm: start.yMm + fraction * (end.yMm - start.yMm) };
+}
+
 /** Replaces each arc with chords that span at most `maxStepDeg`. */
 export function flattenContour(contour: Contour, maxStepDeg: number): Point[] {
   return listEdges(contour).flatMap((edge) => {
     if (edge.kind === 'line') return [edge.start];
     const stepCount = Math.ceil(Math.abs(edge.sweepRad) / toRadians(maxStepDeg));
-    return Array.from({ length: stepCount }, (_, step) =>
-      getPolarPoint(edge.center, edge.radiusMm, edge.startRad + (edge.sweepRad * step) / stepCount),
-    );
+    return Array.from({ length: stepCount }, (_, step) => getEdgePoint(edge, step / stepCount));
   });
 }

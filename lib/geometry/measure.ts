@@ -84,7 +84,7 @@ export function measureRegion({ outline, holes }: Region): AreaProperties {
   };
 }
 
-function measureEdgeMm(edge: Edge): number {
+export function measureEdgeMm(edge: Edge): number {
   return edge.kind === 'arc' ? edge.radiusMm * Math.abs(edge.sweepRad) : measureDistanceMm(edge.start, edge.end);
 }
 

@@ -1,11 +1,10 @@
 import type { Issue } from '../calc/calculation';
 import { TOLERANCE_MM, visitNearPairs } from '../geometry';
-import { createBoundary, listEdgeGapsMm } from '../geometry/boundary';
+import { type Boundary, createBoundary, listEdgeGapsMm } from '../geometry/boundary';
 import type { Cut } from './cuts';
 import { createFeatureIssue } from './issues';
 import type { PlateLayout } from './layout';
 import type { Feature } from './model';
-import { createOutlineContour } from './outline';
 import { measureEdgeWebMm, measureWebBetweenMm } from './webs';
 
 export type Clearances = { issues: Issue[]; warnings: Issue[]; minEdgeWebMm: number | null };
@@ -23,10 +22,9 @@ function isBelow(valueMm: number, limitMm: number): boolean {
 }
 
 /** The distance to the nearest straight edge of the outline that the notch does not open onto. */
-function measureNotchWebMm(notch: Cut, { geometry }: PlateLayout): number {
-  const outline = createOutlineContour(geometry.outline);
-  const gapsMm = listEdgeGapsMm(createBoundary(outline), createBoundary(notch.contour));
-  return Math.min(...gapsMm.filter((gapMm, index) => gapMm > TOLERANCE_MM && outline[index]?.bulge === 0));
+function measureNotchWebMm(notch: Cut, outline: Boundary): number {
+  const gapsMm = listEdgeGapsMm(outline, createBoundary(notch.contour));
+  return Math.min(...gapsMm.filter((gapMm, index) => gapMm > TOLERANCE_MM && outline.contour[index]?.bulge === 0));
 }
 
 function measureFeatureWebs(layout: PlateLayout): FeatureWebs[] {
@@ -35,7 +33,7 @@ function measureFeatureWebs(layout: PlateLayout): FeatureWebs[] {
   const getWebs = (cut: Cut): FeatureWebs => featureWebs[cut.featureIndex] as FeatureWebs;
   const outline = createBoundary(layout.outline);
   for (const cut of cuts) getWebs(cut).edgeMm = Math.min(getWebs(cut).edgeMm, measureEdgeWebMm(cut, outline));
-  for (const notch of notches) getWebs(notch).edgeMm = measureNotchWebMm(notch, layout);
+  for (const notch of notches) getWebs(notch).edgeMm = measureNotchWebMm(notch, outline);
   visitNearPairs(cuts, geometry.thicknessMm, (first, second) => {
     const firstWebs = getWebs(first);
     const secondWebs = getWebs(second);

@@ -1,6 +1,6 @@
 import type { Issue } from '../calc/calculation';
 import { type Bounds, type Contour, measureBounds } from '../geometry';
-import { isSimplePolygon } from '../geometry/boundary';
+import { isSimpleContour } from '../geometry/boundary';
 import { createContourCut, type Cut, listFeatureCuts } from './cuts';
 import { createFeatureIssue } from './issues';
 import type { PlateGeometry } from './model';
@@ -24,7 +24,7 @@ export function layOutPlate(geometry: PlateGeometry): { layout: PlateLayout; iss
   const outline = createOutlineContour(geometry.outline);
   const bounds = measureBounds(outline);
   const layout: PlateLayout = { geometry, outline, bounds, cuts: [], notches: [] };
-  const isOutlineSimple = geometry.outline.shape !== 'polygon' || isSimplePolygon(outline);
+  const isOutlineSimple = geometry.outline.shape !== 'polygon' || isSimpleContour(outline);
   const issues: Issue[] = isOutlineSimple ? [] : [{ field: 'outline', code: 'plateIssue.crossesItself' }];
 
   geometry.features.forEach((feature, index) => {
@@ -38,7 +38,7 @@ export function layOutPlate(geometry: PlateGeometry): { layout: PlateLayout; iss
     }
     const cuts = listFeatureCuts(feature, index, bounds);
     layout.cuts.push(...cuts);
-    if (feature.type === 'polygonCutout' && !cuts.every((cut) => isSimplePolygon(cut.contour))) {
+    if (feature.type === 'polygonCutout' && !cuts.every((cut) => isSimpleContour(cut.contour))) {
       issues.push(createFeatureIssue(index, 'plateIssue.crossesItself'));
     }
   });

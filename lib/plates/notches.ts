@@ -10,7 +10,7 @@ import {
   type Point,
   TOLERANCE_MM,
 } from '../geometry';
-import { subtractContour } from '../geometry/boundary';
+import { isSimpleContour, subtractContour } from '../geometry/boundary';
 import { createFeatureIssue } from './issues';
 import type { Notch } from './model';
 
@@ -80,7 +80,8 @@ export function cutNotch(
     return { contour, issue: createFeatureIssue(featureIndex, 'plateIssue.outside', { distance: protrusionMm }) };
   }
   const [piece, ...otherPieces] = subtractContour(contour, createCutter(notch, bounds));
-  if (!piece || otherPieces.length > 0) {
+  // Pieces that meet in a single point come back as one contour that touches itself.
+  if (!piece || otherPieces.length > 0 || !isSimpleContour(piece)) {
     return { contour, issue: createFeatureIssue(featureIndex, 'plateIssue.notchSplits') };
   }
   if (measureAreaMm2(contour) - measureAreaMm2(piece) <= TOLERANCE_MM) {

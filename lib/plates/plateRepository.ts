@@ -54,6 +54,23 @@ export function duplicatePlate(store: Store, plate: SavedPlate, nameSuffix: stri
   return savePlate(store, { ...plate, name });
 }
 
+function writeProjectId(outerStore: Store, plate: SavedPlate, projectId: string | null): Promise<void> {
+  return runTransaction(outerStore, async (store) => {
+    if (plate.projectId) await touchProject(store, plate.projectId);
+    await store.db.updateTable('plate').set({ projectId }).where('id', '=', plate.id).execute();
+  });
+}
+
+/** The plate itself stays saved. */
+export function removePlateFromProject(store: Store, plate: SavedPlate): Promise<void> {
+  return writeProjectId(store, plate, null);
+}
+
+/** Undoes `removePlateFromProject`, given the plate as it was before. */
+export function restorePlateToProject(store: Store, plate: SavedPlate): Promise<void> {
+  return writeProjectId(store, plate, plate.projectId);
+}
+
 export function deletePlate(outerStore: Store, plateId: string): Promise<void> {
   return runTransaction(outerStore, async (store) => {
     const row = await store.db.deleteFrom('plate').where('id', '=', plateId).returning('projectId').executeTakeFirst();

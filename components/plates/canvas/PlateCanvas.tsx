@@ -1,10 +1,6 @@
 import Hand from 'lucide-react-native/icons/hand';
 import Maximize from 'lucide-react-native/icons/maximize';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Redo from 'lucide-react-native/icons/redo-2';
-import Undo from 'lucide-react-native/icons/undo-2';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -17,12 +13,11 @@ import type { CanvasPoint } from '@/lib/drawing';
 import { findSelectionAt } from '@/lib/plates';
 import { createStyles, IconButton, SPACE, Text } from '../../ui';
 import { GridLayer, PlateLayer, StrokeLayer } from './CanvasLayers';
+import { CanvasToolbar } from './CanvasToolbar';
 import { IssueStrip } from './IssueStrip';
 
 /** `isCompact` hides the buttons, which do not fit beside the keyboard. */
 type PlateCanvasProps = { editor: PlateEditor; isSketching: boolean; gridMm: number; isCompact: boolean };
-
-const ZOOM_STEP = 1.5;
 
 export function PlateCanvas({ editor, isSketching, gridMm, isCompact }: PlateCanvasProps): ReactElement {
   const { layout, issues, selection, activePath } = editor;
@@ -100,23 +95,11 @@ export function PlateCanvas({ editor, isSketching, gridMm, isCompact }: PlateCan
         <IssueStrip editor={editor} isCompact={isCompact} />
       </View>
       {isCompact ? null : (
-        <View style={styles.toolbar}>
-          <IconButton
-            icon={Undo}
-            label={translate('common.undo')}
-            isDisabled={!editor.canUndo && !hasOpenStroke}
-            onPress={hasOpenStroke ? sketching.discardOpenStroke : editor.undoEdit}
-          />
-          <IconButton
-            icon={Redo}
-            label={translate('plates.redo')}
-            isDisabled={!editor.canRedo}
-            onPress={editor.redoEdit}
-          />
-          <View style={styles.fill} />
-          <IconButton icon={ZoomIn} label={translate('common.zoomIn')} onPress={() => camera.zoomBy(ZOOM_STEP)} />
-          <IconButton icon={ZoomOut} label={translate('common.zoomOut')} onPress={() => camera.zoomBy(1 / ZOOM_STEP)} />
-        </View>
+        <CanvasToolbar
+          editor={editor}
+          onZoom={camera.zoomBy}
+          onUndoStroke={hasOpenStroke ? sketching.discardOpenStroke : undefined}
+        />
       )}
     </View>
   );
@@ -131,7 +114,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
   },
   fill: { flex: 1, overflow: 'hidden' },
-  toolbar: { borderLeftWidth: 1, borderColor: colors.divider },
   viewTools: {
     position: 'absolute',
     flexDirection: 'row',

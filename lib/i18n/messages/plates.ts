@@ -261,6 +261,20 @@ export const plates = {
     fr: 'Compte dans son poids, ses devis et ses commandes.',
     es: 'Cuenta en su peso, presupuestos y pedidos.',
   },
+  removeFromProject: {
+    en: 'Remove {{name}} from the project',
+    nl: '{{name}} uit het project halen',
+    de: '{{name}} aus dem Projekt entfernen',
+    fr: 'Retirer {{name}} du projet',
+    es: 'Quitar {{name}} del proyecto',
+  },
+  removedFromProject: {
+    en: 'Removed from the project. It stays in Saved plates.',
+    nl: 'Uit het project gehaald. De plaat blijft bij Opgeslagen platen.',
+    de: 'Aus dem Projekt entfernt. Es bleibt unter Gespeicherte Bleche.',
+    fr: 'Retirée du projet. Elle reste dans Tôles enregistrées.',
+    es: 'Quitada del proyecto. Sigue en Chapas guardadas.',
+  },
   savedPlates: {
     en: 'Saved plates',
     nl: 'Opgeslagen platen',

@@ -21,7 +21,7 @@ import type { Annotation, DrawingContext } from './annotation';
 /** An arrow that ends at `target`, with its label towards `directionRad`. */
 type Leader = { target: Point; directionRad: number };
 
-const LEADER_LENGTHS_PX = [14, 32];
+const LEADER_LENGTHS_PX = [14, 32, 54];
 const LEADER_SHOULDER_PX = 10;
 const LEADER_DIRECTIONS_RAD = [45, 135, 315, 225, 75, 105, 285, 255, 15, 165].map(toRadians);
 /** More callouts than this do not fit on a page. */
@@ -75,6 +75,8 @@ export function annotateCutSizes(context: DrawingContext, selectedIndex?: number
   const isSelected = (cut: Cut): boolean => cut.featureIndex === selectedIndex;
   for (const cut of [...cuts.filter(isSelected), ...cuts.filter((other) => !isSelected(other))]) {
     const kind = cut.diameterMm === undefined ? (geometry.features[cut.featureIndex] as Feature).type : 'hole';
+    // Its corners or edges are dimensioned instead.
+    if (kind === 'polygonCutout') continue;
     const key = `${isSelected(cut)} ${kind} ${texts[cut.featureIndex]}`;
     groups.set(key, { lastCut: cut, count: (groups.get(key)?.count ?? 0) + 1 });
   }

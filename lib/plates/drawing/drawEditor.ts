@@ -1,11 +1,20 @@
 import type { Issue } from '../../calc/calculation';
-import { type CanvasSize, drawPolyline, drawRegion, type Emphasis, type Shape, type Viewport } from '../../drawing';
-import { createCircle, getCyclicItem, type Point } from '../../geometry';
+import {
+  type CanvasSize,
+  drawPolyline,
+  drawRegion,
+  type Emphasis,
+  type PathStyle,
+  type Shape,
+  type Viewport,
+} from '../../drawing';
+import { type Contour, createCircle, getCyclicItem, type Point } from '../../geometry';
 import type { CameraViewport } from '../editing/camera';
 import { getEdgePath, getIssuePart, getPolygonCorners, type Part, type Selection } from '../editing/selection';
 import type { Stroke } from '../sketch/stroke';
 import type { DrawingContext } from './annotation';
 import { drawAnnotations, drawSteel } from './drawPlate';
+import { isSmallOnCanvas } from './obstacles';
 
 export type EditorOverlay = { issues: Issue[]; selection: Selection | null; activePath?: string; isSketching: boolean };
 
@@ -22,19 +31,23 @@ function drawHandle(point: Point, viewport: Viewport, isSelected: boolean): Shap
   );
 }
 
-function drawHighlights(
-  parts: Set<Part | undefined>,
-  emphasis: Emphasis,
-  { layout, viewport }: DrawingContext,
-): Shape[] {
-  const [outline, ...holes] = [...layout.cuts, ...layout.notches]
-    .filter((cut) => parts.has(cut.featureIndex))
-    .map((cut) => cut.contour);
+function drawHighlights(parts: Set<Part | undefined>, emphasis: Emphasis, context: DrawingContext): Shape[] {
+  const { layout, viewport } = context;
+  const drawContours = ([outline, ...holes]: Contour[], style: PathStyle): Shape[] =>
+    outline ? [drawRegion({ outline, holes }, viewport, style, emphasis)] : [];
+  const cuts = [...layout.cuts, ...layout.notches].filter((cut) => parts.has(cut.featureIndex));
+  // On a small cut, a red tint cannot be told from the selection's orange.
+  const solidCuts = cuts.filter((cut) => emphasis === 'error' && isSmallOnCanvas(cut.bounds, viewport.pxPerMm));
   return [
-    ...(outline ? [drawRegion({ outline, holes }, viewport, 'steel', emphasis)] : []),
-    ...(parts.has('outline')
-      ? [drawRegion({ outline: layout.outline, holes: [] }, viewport, 'outline', emphasis)]
-      : []),
+    ...drawContours(
+      cuts.map((cut) => cut.contour),
+      'steel',
+    ),
+    ...drawContours(
+      solidCuts.map((cut) => cut.contour),
+      'solid',
+    ),
+    ...drawContours(parts.has('outline') ? [layout.outline] : [], 'outline'),
   ];
 }
 

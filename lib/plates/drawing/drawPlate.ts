@@ -10,14 +10,15 @@ import {
   type Shape,
   type Viewport,
 } from '../../drawing';
-import { type Bounds, createCircle } from '../../geometry';
+import { createCircle } from '../../geometry';
 import type { Formatter } from '../../units';
 import type { Selection } from '../editing/selection';
 import { layOutPlate, type PlateLayout } from '../layout';
 import type { PlateGeometry } from '../model';
-import { type Annotation, type CanvasBox, type DrawingContext, placeAnnotations } from './annotation';
+import { type Annotation, type DrawingContext, placeAnnotations } from './annotation';
 import { annotateBoltCircles, annotateCutSizes, annotateOutlineRadius } from './callouts';
-import { annotateEdges, annotateFeaturePosition, annotateOverallSize, DIMENSION_OFFSET_PX } from './dimensions';
+import { annotateEdges, annotateFeaturePosition, annotateOverallSize } from './dimensions';
+import { listObstacles } from './obstacles';
 import { annotateOrdinates } from './ordinates';
 
 export type AnnotationOptions = {
@@ -55,23 +56,6 @@ function drawCenterLines({ layout, viewport }: DrawingContext): Shape[] {
   // One path for all marks: each shape is a native view.
   const marks: Shape[] = markData.length > 0 ? [{ kind: 'path', style: 'centerLine', data: markData.join('') }] : [];
   return [...marks, ...boltCircles];
-}
-
-/** What a label should not cover: the cuts, the sides of the plate and the overall dimension lines. */
-function listObstacles({ layout, viewport }: DrawingContext): CanvasBox[] {
-  const toBox = ({ minXMm, minYMm, maxXMm, maxYMm }: Bounds): CanvasBox => {
-    const { xPx: leftPx, yPx: topPx } = viewport.toCanvas({ xMm: minXMm, yMm: maxYMm });
-    const { xPx: rightPx, yPx: bottomPx } = viewport.toCanvas({ xMm: maxXMm, yMm: minYMm });
-    return { leftPx, topPx, rightPx, bottomPx };
-  };
-  const plate = toBox(layout.bounds);
-  return [
-    { ...plate, rightPx: plate.leftPx },
-    { ...plate, topPx: plate.bottomPx },
-    { ...plate, leftPx: plate.rightPx, rightPx: plate.rightPx + DIMENSION_OFFSET_PX },
-    { ...plate, bottomPx: plate.topPx, topPx: plate.topPx - DIMENSION_OFFSET_PX },
-    ...[...layout.cuts, ...layout.notches].map((cut) => toBox(cut.bounds)),
-  ];
 }
 
 /** In order of priority. */

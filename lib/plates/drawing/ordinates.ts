@@ -1,4 +1,4 @@
-import { drawLabel, drawPolyline, type Emphasis, type Shape } from '../../drawing';
+import { type CanvasPoint, drawLabel, drawPolyline, type Emphasis, type Shape } from '../../drawing';
 import { type Point, TOLERANCE_MM } from '../../geometry';
 import type { PlateLayout } from '../layout';
 import type { Outline } from '../model';
@@ -11,6 +11,10 @@ type Ordinate = { axis: keyof Point; point: Point; path?: string };
 
 const EXTENSION_PX = 8;
 const LABEL_GAP_PX = { xMm: 8, yMm: 3 };
+/** Sideways shifts for a crowded label. They are smaller than a label, so the values stay in order. */
+const JOGS_PX = { xMm: [0, -8, 8, -16, 16], yMm: [0, -6, 6, -12, 12] };
+/** More ordinates than this do not fit on a page. */
+const MAX_ORDINATE_COUNT = 60;
 
 function listBothOrdinates(point: Point): Ordinate[] {
   return [
@@ -67,15 +71,22 @@ function listFeaturePoints({ geometry, cuts, notches }: PlateLayout): Point[] {
   return [...points, ...notches.flatMap((notch) => notch.contour)];
 }
 
-function drawOrdinate({ axis, point }: Ordinate, context: DrawingContext, emphasis?: Emphasis): Shape[] {
+function drawOrdinate({ axis, point }: Ordinate, jogPx: number, context: DrawingContext, emphasis?: Emphasis): Shape[] {
   const { layout, viewport, formatter } = context;
   const start = viewport.toCanvas(point);
   const lowerLeft = viewport.toCanvas({ xMm: layout.bounds.minXMm, yMm: layout.bounds.minYMm });
-  const getOutsidePoint = (distancePx: number): typeof start =>
-    axis === 'xMm' ? { ...start, yPx: lowerLeft.yPx + distancePx } : { ...start, xPx: lowerLeft.xPx - distancePx };
+  const getOutsidePoint = (distancePx: number, shiftPx: number): CanvasPoint =>
+    axis === 'xMm'
+      ? { xPx: start.xPx + shiftPx, yPx: lowerLeft.yPx + distancePx }
+      : { xPx: lowerLeft.xPx - distancePx, yPx: start.yPx + shiftPx };
+  const labelAt = getOutsidePoint(EXTENSION_PX + LABEL_GAP_PX[axis], jogPx);
   return [
-    drawPolyline([getOutsidePoint(EXTENSION_PX), start], 'centerLine', emphasis),
-    drawLabel(getOutsidePoint(EXTENSION_PX + LABEL_GAP_PX[axis]), formatDimension(point[axis], formatter), {
+    drawPolyline(
+      [getOutsidePoint(EXTENSION_PX, jogPx), getOutsidePoint(EXTENSION_PX / 4, 0), start],
+      'centerLine',
+      emphasis,
+    ),
+    drawLabel(labelAt, formatDimension(point[axis], formatter), {
       anchor: axis === 'xMm' ? 'middle' : 'end',
       emphasis,
     }),
@@ -100,10 +111,10 @@ export function annotateOrdinates(context: DrawingContext): Annotation[] {
     const key = `${ordinate.axis} ${ordinate.point[ordinate.axis].toFixed(3)}`;
     const annotation: Annotation = annotations.get(key) ?? {
       paths: [],
-      candidates: [(emphasis) => drawOrdinate(ordinate, context, emphasis)],
+      candidates: JOGS_PX[ordinate.axis].map((jogPx) => (emphasis) => drawOrdinate(ordinate, jogPx, context, emphasis)),
     };
     if (ordinate.path) annotation.paths.push(ordinate.path);
     annotations.set(key, annotation);
   }
-  return [...annotations.values()];
+  return [...annotations.values()].slice(0, MAX_ORDINATE_COUNT);
 }

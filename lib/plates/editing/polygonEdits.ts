@@ -15,7 +15,7 @@ import {
   TOLERANCE_MM,
   type Vector,
 } from '../../geometry';
-import { isSimplePolygon } from '../../geometry/boundary';
+import { isSimpleContour } from '../../geometry/boundary';
 
 /** New vectors for the edges that compensate a resized edge, so that the polygon closes again. */
 type Compensation = [edgeIndex: number, vector: Vector][];
@@ -98,7 +98,7 @@ export function resizeEdge(
     for (const [index, vector] of edges.slice(0, -1).entries()) {
       newCorners.push(addVector(getCyclicItem(newCorners, index), newVectors.get(index) ?? vector));
     }
-    if (isSimplePolygon(createPolygon(newCorners))) return newCorners;
+    if (isSimpleContour(createPolygon(newCorners))) return newCorners;
   }
   return null;
 }
