@@ -14,9 +14,14 @@ function isHeading({ fields }: SourceRow, next: SourceRow | undefined): boolean 
   return isNameOnly && next?.fields.designation === '' && !next.skipReason;
 }
 
-function inheritName(row: SourceRow, { designation, nameReading, gradeText }: LineFields): SourceRow {
+function inheritName(row: SourceRow, { designation, nameReading, gradeText, splitProblems }: LineFields): SourceRow {
   const hasOwnGrade = row.fields.gradeText !== '' && !DITTO.test(row.fields.gradeText);
-  return updateFields(row, { designation, nameReading, gradeText: hasOwnGrade ? row.fields.gradeText : gradeText });
+  return updateFields(row, {
+    designation,
+    nameReading,
+    gradeText: hasOwnGrade ? row.fields.gradeText : gradeText,
+    splitProblems: row.fields.splitProblems.length > 0 ? row.fields.splitProblems : splitProblems,
+  });
 }
 
 /** A blank name may mean "as above" or may be an omission, so the profile above is only offered. */

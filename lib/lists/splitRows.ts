@@ -58,7 +58,7 @@ function* generateSourceList(rawRows: string[][], options: ReadOptions): Generat
   for (const section of sections) {
     for (let index = section.startIndex; index < section.endIndex; index++) {
       sourceRows.push(...splitRow(rows[index] ?? [], index, section, names));
-      if ((index + 1) % BATCH_ROW_COUNT === 0) yield index / rows.length;
+      if ((index + 1) % BATCH_ROW_COUNT === 0) yield (index + 1) / rows.length;
     }
   }
   const linkedRows = linkRows(sourceRows);

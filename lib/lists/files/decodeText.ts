@@ -1,8 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 
 /** Detection takes about 10 µs per byte on a phone, so it gets a sample, not the whole file. */
 const SAMPLE_SIZE_BYTES = 2048;
+/** Those of the five languages; a BOM overrides them. A short French list can score higher as ISO-8859-2. */
+const ENCODINGS = ['UTF-8', 'ISO-8859-1', 'windows-1252'];
 const MAX_ASCII_BYTE = 0x7f;
 
 export function decodeText(bytes: Uint8Array): string {
@@ -10,5 +12,5 @@ export function decodeText(bytes: Uint8Array): string {
   let index = 0;
   while ((bytes[index] ?? Infinity) <= MAX_ASCII_BYTE) index++;
   const sample = bytes.subarray(Math.max(0, index - SAMPLE_SIZE_BYTES / 2), index + SAMPLE_SIZE_BYTES / 2);
-  return legacyHookDecode(bytes, detect(sample) ?? undefined);
+  return legacyHookDecode(bytes, analyse(sample).find(({ name }) => ENCODINGS.includes(name))?.name ?? 'windows-1252');
 }

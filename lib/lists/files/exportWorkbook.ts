@@ -16,7 +16,8 @@ const COLUMN_WIDTHS = [40, 15, 11, 15, 14, 16, 16, 16, 16];
 
 /** The text format keeps "=1+1" or "007" as text even after the cell is edited. */
 function createTextCell(text: string): Cell {
-  return text === '' ? null : { t: 's', v: text, z: '@' };
+  // In XLSX, "_x0041_" is the escape for "A".
+  return text === '' ? null : { t: 's', v: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), z: '@' };
 }
 
 function createNumberCell(metricValue: number, unit: 'mm' | 'kg', { units }: ExportLocale): Cell {

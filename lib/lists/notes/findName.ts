@@ -36,7 +36,7 @@ function listStartIndexes(tokens: Token[]): number[] {
   const loneNumbers: number[] = [];
   tokens.forEach((token, index) => {
     const startsSize = tokens[index + 1]?.kind === 'times' && isSizeToken(tokens[index + 2]);
-    if (token.kind === 'number' && !startsSize && !token.value.includes('/')) loneNumbers.push(index);
+    if (token.kind === 'number' && !startsSize && /^\d+$/.test(token.value)) loneNumbers.push(index);
     else if (isSizeToken(token) || isWordToken(token)) likely.push(index);
   });
   return likely.slice(0, MAX_START_COUNT).concat(loneNumbers.slice(0, 2));
