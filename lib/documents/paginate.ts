@@ -85,13 +85,15 @@ function splitIntoFragments(block: Block, widthPx: number): Fragment[] {
   });
 }
 
-function joinFragments(fragments: Fragment[]): Block[] {
-  return [...new Set(fragments.map(({ block }) => block))].map((block) => {
-    if (block.kind !== 'table') return block;
-    const rowIndices = fragments.filter((fragment) => fragment.block === block).map(({ rowIndex }) => rowIndex);
-    const endIndex = Math.max(...rowIndices) + 1;
-    const totals = endIndex === block.rows.length ? block.totals : undefined;
-    return { ...block, rows: block.rows.slice(rowIndices[0], endIndex), totals };
+function joinFragments(pageFragments: Fragment[]): Block[] {
+  return pageFragments.flatMap(({ block, rowIndex }, index): Block[] => {
+    if (block.kind !== 'table') return [block];
+    const isFirstRowOnPage = index === 0 || rowIndex === 0;
+    if (!isFirstRowOnPage) return [];
+    // The table runs to its own end or to the end of the page.
+    const endIndex = rowIndex + pageFragments.length - index;
+    const totals = endIndex >= block.rows.length ? block.totals : undefined;
+    return [{ ...block, rows: block.rows.slice(rowIndex, endIndex), totals }];
   });
 }
 

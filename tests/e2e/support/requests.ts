@@ -1,0 +1,13 @@
+import type { AppDriver } from './appDriver';
+import { takeOutboxEntry } from './outbox';
+
+/** From the composer's form, with a supplier chosen. */
+export async function previewAndSend(app: AppDriver, answer: 'Confirm' | 'Cancel' = 'Confirm') {
+  await app.press('Preview');
+  await app.press('Send');
+  return takeOutboxEntry(app, answer);
+}
+
+export function toggleDeviceSwitch(app: AppDriver, name: string) {
+  return app.withDevPanel((panel) => panel.getByRole('switch', { name, exact: true }).click());
+}
