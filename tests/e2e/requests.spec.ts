@@ -1,7 +1,6 @@
-import { extractImages } from 'unpdf';
 import { PAYWALL_TITLE, setDay } from './support/billing';
 import { takeOutboxEntry } from './support/outbox';
-import { previewAndSend, readPdfText, toggleDeviceSwitch } from './support/requests';
+import { previewAndSend, readPdfImages, readPdfText, toggleDeviceSwitch } from './support/requests';
 import { expect, test } from './support/test';
 
 const YEAR = new Date().getFullYear();
@@ -75,8 +74,7 @@ test('check 5: a quote to a German supplier is a German mail and PDF with logo, 
     expect(text).toContain(expected);
   }
   expect(text).not.toMatch(/IBAN|Konto|Bank/i);
-  const [logo] = await extractImages(new Uint8Array(mail.files[0].bytes), 1);
-  expect([logo.width, logo.height, ...logo.data.slice(0, 3)]).toEqual([600, 450, 255, 0, 0]);
+  expect(await readPdfImages(mail)).toEqual([{ widthPx: 600, heightPx: 450, firstPixel: [255, 0, 0] }]);
   await expect(app.getButton('Status: Sent')).toBeVisible();
 });
 
