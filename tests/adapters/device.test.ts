@@ -4,7 +4,7 @@ import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { createDeviceServices } from '@/lib/adapters/device';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

@@ -3,7 +3,7 @@ import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { Platform } from 'react-native';
 import { composeMail } from '@/lib/adapters/mail';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-mail-composer', () => ({
   ...jest.requireActual('expo-mail-composer'),
   composeAsync: jest.fn(),

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { systemPrinter } from '@/lib/adapters/printer';
 import { createDocumentPdf } from '@/lib/documents';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 
 const PDF = { name: 'Order.pdf', mimeType: 'application/pdf', bytes: new Uint8Array([1, 2, 3]) };

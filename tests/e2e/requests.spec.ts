@@ -177,3 +177,24 @@ test("an order with a project's plate has its drawing and DXF", async ({ app }) 
   expect(await readPdfText(mail)).toContain('Nr. 7 · Column base plate');
   expect(mail.files[1].name).toMatch(/^O-\d{4}-0001-7_Column-base-plate_.*\.dxf$/);
 });
+
+test('an order from an outdated quote can take the current list, as whole bars plus what no bar covers', async ({
+  app,
+}) => {
+  await app.open();
+  await app.loadSampleWorkshop();
+  await app.openProject('Driveway gate');
+  await app.addLines('IPE 200', [
+    { length: '2500', quantity: '4' },
+    { length: '7000', quantity: '1' },
+  ]);
+  await app.getByTestId('request-row').click();
+  await app.press('Turn into an order');
+  await app.press('Use the current list');
+  await app.pickRadio('Whole bars');
+  await expect(app.getText('The saved plan was out of date')).toBeVisible();
+  await expect(app.getText('1 × IPE 200, 7000 mm')).toBeVisible();
+  expect(await readPdfText(await previewAndSend(app))).toMatch(
+    /Ganze Stangen.*IPE 200 S235JR 6000 mm 2 268,8 kg.*Fixlängen.*IPE 200 S235JR 7000 mm Gerade 1 /,
+  );
+});

@@ -56,3 +56,15 @@ test('a double tap on Send stores one order and opens one mail', async () => {
   expect(services.composeMail).toHaveBeenCalledTimes(1);
   expect((await listRequests(store)).filter(({ kind }) => kind === 'order')).toHaveLength(1);
 });
+
+test('a price request for a plate is a quote with its PDF and DXF', async () => {
+  const { services } = await renderRoute('/plate/[plateId]/request');
+  fireEvent.press(await screen.findByRole('button', { name: 'Preview' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
+  await screen.findByTestId('toast');
+
+  expect(services.composeMail.mock.lastCall[0].attachments.map(({ name }) => name)).toEqual([
+    'Q-2027-0002.pdf',
+    'Q-2027-0002-1_Base-plate_t10_S235JR_4x_mm.dxf',
+  ]);
+});

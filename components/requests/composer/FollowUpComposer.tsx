@@ -19,7 +19,9 @@ export function FollowUpComposer({ request }: { request: SupplierRequest }): Rea
   }
   const header = (
     <OutdatedListBanner request={request}>
-      <Button label={translate('requests.useCurrentList')} onPress={() => setUsesCurrentList(true)} />
+      {request.listChecksum === null ? null : (
+        <Button label={translate('requests.useCurrentList')} onPress={() => setUsesCurrentList(true)} />
+      )}
     </OutdatedListBanner>
   );
   return <Composer source={source} header={header} />;

@@ -101,6 +101,13 @@ export const requests = {
     fr: 'Le projet a été modifié depuis {{reference}}. Cette liste est celle d’alors.',
     es: 'El proyecto se ha editado después de {{reference}}. Esta es la lista de entonces.',
   },
+  plateEdited: {
+    en: 'The plate has been edited since {{reference}}. This is the plate as it was then.',
+    nl: 'De plaat is bewerkt na {{reference}}. Dit is de plaat van toen.',
+    de: 'Das Blech wurde seit {{reference}} bearbeitet. Dies ist der damalige Stand.',
+    fr: 'La tôle a été modifiée depuis {{reference}}. Cette version est celle d’alors.',
+    es: 'La chapa se ha editado después de {{reference}}. Esta es la versión de entonces.',
+  },
   useCurrentList: {
     en: 'Use the current list',
     nl: 'Huidige lijst gebruiken',

@@ -1,4 +1,4 @@
-import { createPlanSettings, loadPlanInputs, loadPurchaseList, planProject, savePlan } from '@/lib/cutting';
+import { loadPurchaseList } from '@/lib/cutting';
 import { addLines } from '@/lib/projects';
 import {
   createComposedInput,
@@ -14,6 +14,7 @@ import {
   saveComposedRequest,
 } from '@/lib/requests';
 import { saveSupplier } from '@/lib/suppliers';
+import { planAndSave } from '../../support/cutting';
 import { createTestStore } from '../../support/database';
 import { createLineInput, createProjectWithLines } from '../../support/projects';
 import { createTestRequest, TEST_SUPPLIER } from '../../support/requests';
@@ -91,8 +92,7 @@ test.each([
 
 test('whole bars of a stale plan cover the added line, and a part longer than a bar is listed', async () => {
   const { id } = await createProjectWithLines(store, [{ lengthMm: 2500, quantity: 4 }]);
-  const settings = createPlanSettings({ defaultKerfMm: 3, defaultStockMm: 6000, minOffcutMm: 500 });
-  await savePlan(store, id, await planProject(await loadPlanInputs(store, id), settings, { budgetMs: 100 }));
+  await planAndSave(store, id);
   const addedLines = [
     createLineInput({ lengthMm: 5000, quantity: 1 }),
     createLineInput({ lengthMm: 7000, quantity: 2 }),

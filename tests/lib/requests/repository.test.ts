@@ -1,3 +1,4 @@
+import { savePlate } from '@/lib/plates';
 import { addLines, deleteProject, loadProjectContents, touchProject } from '@/lib/projects';
 import {
   createProjectSource,
@@ -14,7 +15,7 @@ import {
 import { deleteSupplier, saveCompany, saveSupplier } from '@/lib/suppliers';
 import { createTestStore } from '../../support/database';
 import { createLineInput, createProjectWithLines } from '../../support/projects';
-import { createTestRequest, TEST_COMPANY, TEST_SUPPLIER } from '../../support/requests';
+import { createTestRequest, TEST_COMPANY, TEST_PLATE_INPUT, TEST_SUPPLIER } from '../../support/requests';
 
 let store;
 
@@ -120,4 +121,14 @@ test('a list is not outdated by a change that leaves the lines alone', async () 
   const request = await createProjectQuote();
   await touchProject({ ...store, getTimeMs: () => request.createdAtMs + 1000 }, request.projectId);
   expect(await isListOutdated(store, request)).toBe(false);
+});
+
+test.each([
+  [{ quantity: 5 }, true],
+  [{ name: 'Renamed' }, false],
+])('after the change %j, a request for that plate is outdated: %s', async (change, expected) => {
+  const plate = await savePlate(store, TEST_PLATE_INPUT);
+  const request = await createTestRequest(store, { lines: [], plates: [plate] });
+  await savePlate(store, { ...TEST_PLATE_INPUT, ...change }, { plateId: plate.id });
+  expect(await isListOutdated(store, request)).toBe(expected);
 });
