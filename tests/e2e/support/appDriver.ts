@@ -34,6 +34,21 @@ export class AppDriver {
     await this.getByRole('heading').first().waitFor();
   }
 
+  /** Resolves once the DOM has not changed for `quietMs`. */
+  async waitUntilIdle(quietMs = 300) {
+    await this.page.evaluate(
+      (delayMs) =>
+        new Promise((resolve) => {
+          let timer = setTimeout(resolve, delayMs);
+          new MutationObserver(() => {
+            clearTimeout(timer);
+            timer = setTimeout(resolve, delayMs);
+          }).observe(document.body, { subtree: true, childList: true, characterData: true });
+        }),
+      quietMs,
+    );
+  }
+
   async openTab(name: string) {
     await this.getByRole('tab', name).click();
   }
