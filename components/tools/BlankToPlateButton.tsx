@@ -5,20 +5,26 @@ import { useLocale } from '@/contexts/SettingsContext';
 import type { Calculator } from '@/hooks/tools/useCalculator';
 import { useSheet } from '@/hooks/useSheet';
 import type { FlatBlank } from '@/lib/calc';
+import { PLATE_LIMITS } from '@/lib/plates/model';
 import type { BendingValues } from '@/lib/tools';
 import { Button, LengthField, Sheet } from '../ui';
 
-/** Asks for the width of the flat blank and opens it in the plate editor, which checks the sizes. */
+/** Asks for the width of the flat blank and opens it in the plate editor. */
 export function BlankToPlateButton({ calculator }: { calculator: Calculator<BendingValues, FlatBlank> }): ReactElement {
   const { values, result, bindNumber } = calculator;
   const { blankWidthMm, thicknessMm, gradeCode } = values;
-  const { translate } = useLocale();
+  const { translate, formatter } = useLocale();
   const sheet = useSheet();
   const title = translate('bending.sendToPlate');
-  const hasWidth = blankWidthMm > 0;
+  const { minSizeMm, maxSizeMm } = PLATE_LIMITS;
+  const isWidthValid = blankWidthMm >= minSizeMm && blankWidthMm <= maxSizeMm;
+  const rangeError = translate('field.range', {
+    min: formatter.formatQuantity(minSizeMm, 'mm'),
+    max: formatter.formatQuantity(maxSizeMm, 'mm'),
+  });
 
   const openPlateEditor = (): void => {
-    if (!result || !hasWidth) return;
+    if (!result || !isWidthValid) return;
     sheet.close();
     const params = { widthMm: result.flatMm.toFixed(2), heightMm: blankWidthMm, thicknessMm, gradeCode };
     router.navigate({ pathname: '/tools/plate', params });
@@ -32,7 +38,7 @@ export function BlankToPlateButton({ calculator }: { calculator: Calculator<Bend
           <LengthField
             {...bindNumber('blankWidthMm')}
             hint={translate('bending.blankWidthHint')}
-            error={hasWidth ? undefined : translate('field.empty')}
+            error={isWidthValid ? undefined : rangeError}
             onSubmit={openPlateEditor}
           />
           <Button variant="primary" label={translate('bending.openPlateEditor')} onPress={openPlateEditor} />

@@ -5,6 +5,9 @@ import { useTranslatedOptions } from '@/hooks/tools/useTranslatedOptions';
 import { formatAngle, getSlopeDeg, type Slope, SLOPE_ENTRIES, switchSlopeEntry } from '@/lib/tools';
 import { AngleField, Chip, Column, LengthField, Row, Segmented } from '../ui';
 
+/** The narrowest field that fits a number, its unit and the sign button. */
+export const SIGNED_FIELD_WIDTH = 160;
+
 type SlopeFieldProps = ValueBinding<Slope> & {
   /** Offered with one tap, so that the slope of a stair is typed in one tool only. */
   lastSlope: Slope | null;
@@ -23,7 +26,7 @@ export function SlopeField({
   const translateOptions = useTranslatedOptions();
   return (
     <Column gap="sm">
-      <Row minCellWidth={160}>
+      <Row minCellWidth={SIGNED_FIELD_WIDTH}>
         <Segmented
           label={translate('tools.slopeEntry', { label })}
           options={translateOptions(SLOPE_ENTRIES, (entry) => `tools.${entry}`)}
@@ -41,7 +44,7 @@ export function SlopeField({
         ) : null}
       </Row>
       {slope.entry === 'riseAndRun' ? (
-        <Row>
+        <Row minCellWidth={SIGNED_FIELD_WIDTH}>
           <LengthField
             isSigned
             label={translate('tools.labelled', { label, text: translate('tools.rise') })}

@@ -5,16 +5,18 @@ import type { Calculator } from '@/hooks/tools/useCalculator';
 import { formatIssue } from '@/lib/calc';
 import { formatFieldLabel } from '@/lib/tools';
 import { DrawingView } from '../drawing/DrawingView';
-import { Banner, Card, SPACE, useIsWide } from '../ui';
+import { Banner, Card, SPACE, Tag, useIsWide } from '../ui';
 
-const HEIGHT_PX = { narrow: 220, wide: 340 };
+const HEIGHT_PX = { narrow: 230, wide: 340 };
 
 /** The live drawing. The reason for a refusal takes the same room, so the form below does not jump while the user types. */
 export function ToolOverview<Values>({ calculator }: { calculator: Calculator<Values> }): ReactElement {
   const { tool, calculation, report, activeField } = calculator;
   const locale = useLocale();
   const { translate, formatter } = locale;
-  const heightPx = useIsWide() ? HEIGHT_PX.wide : HEIGHT_PX.narrow;
+  const isWide = useIsWide();
+  const hasWarningBelowForm = !isWide && calculation.ok && calculation.warnings.length > 0;
+  const heightPx = isWide ? HEIGHT_PX.wide : HEIGHT_PX.narrow;
   const issue = calculation.ok ? undefined : calculation.issues[0];
   return (
     <Card>
@@ -25,6 +27,11 @@ export function ToolOverview<Values>({ calculator }: { calculator: Calculator<Va
           heightPx={heightPx}
           draw={(size) => report.drawOverview({ ...locale, size, activeField })}
         />
+      ) : null}
+      {hasWarningBelowForm ? (
+        <View style={styles.warningTag}>
+          <Tag tone="warning" text={translate('tools.warningBelow')} />
+        </View>
       ) : null}
       {issue ? (
         <View style={[styles.refusal, { minHeight: heightPx }]}>
@@ -42,4 +49,7 @@ export function ToolOverview<Values>({ calculator }: { calculator: Calculator<Va
   );
 }
 
-const styles = StyleSheet.create({ refusal: { justifyContent: 'center', padding: SPACE.lg } });
+const styles = StyleSheet.create({
+  refusal: { justifyContent: 'center', padding: SPACE.lg },
+  warningTag: { position: 'absolute', top: SPACE.xs, left: SPACE.xs },
+});

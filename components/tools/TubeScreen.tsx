@@ -21,6 +21,7 @@ import {
 } from '@/lib/tools';
 import { ProfileField } from '../library/ProfileField';
 import { AngleField, Button, Chip, LengthField, Row, Segmented, SelectField } from '../ui';
+import { SIGNED_FIELD_WIDTH } from './SlopeField';
 import { ToolScreen } from './ToolScreen';
 
 type TubeProps = { calculator: Calculator<TubeValues, Fishmouth> };
@@ -104,7 +105,7 @@ export function TubeScreen({ calculator }: TubeProps): ReactElement {
   }));
   return (
     <ToolScreen calculator={calculator} mainAction={<TemplateButtons calculator={calculator} />}>
-      <Row>
+      <Row minCellWidth={SIGNED_FIELD_WIDTH}>
         <AngleField {...bindNumber('angleDeg')} />
         <LengthField isSigned kind="size" {...bindNumber('offsetMm')} emptyValue={0} placeholder="0" />
       </Row>

@@ -32,10 +32,14 @@ export function drawLabelBeside(
   text: string,
   emphasis?: Emphasis,
 ): LabelShape {
-  const extentPx =
-    Math.abs(Math.cos(directionRad)) * estimateTextWidthPx(text) +
-    Math.abs(Math.sin(directionRad)) * LABEL_FONT_SIZE_PX;
-  return drawLabel(offsetPoint(point, LABEL_GAP_PX + extentPx / 2, directionRad), text, { emphasis });
+  const [cos, sin] = [Math.cos(directionRad), Math.sin(directionRad)];
+  // Puts the nearest edge or corner of the label at the point.
+  const divisor = Math.max(Math.abs(cos), Math.abs(sin));
+  const centre = {
+    xPx: point.xPx + (cos / divisor) * (LABEL_GAP_PX + estimateTextWidthPx(text) / 2),
+    yPx: point.yPx + (sin / divisor) * (LABEL_GAP_PX + LABEL_FONT_SIZE_PX / 2),
+  };
+  return drawLabel(centre, text, { emphasis });
 }
 
 function measureLabelBox({ at, text, anchor, rotationDeg }: LabelShape): LabelBox {

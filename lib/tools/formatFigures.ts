@@ -19,15 +19,16 @@ export function formatAnglePair([firstDeg, secondDeg]: [number, number], formatt
 }
 
 /** A length on a drawing or in a table, where millimetres go without their unit. Imperial rounds to 1/16 in. */
-export function formatDimension(lengthMm: number, formatter: Formatter, metricDecimals = 1): string {
-  return formatter.units === 'imperial'
-    ? formatter.formatLength(lengthMm)
-    : formatter.formatNumber(lengthMm, metricDecimals);
+export function formatDimension(lengthMm: number, formatter: Formatter): string {
+  return formatter.units === 'imperial' ? formatter.formatLength(lengthMm) : formatter.formatNumber(lengthMm, 1);
 }
 
 /** As `formatDimension`, for a dimension that needs more than a tape's precision. */
 export function formatFineDimension(lengthMm: number, formatter: Formatter): string {
-  return formatter.formatValue(lengthMm, 'mm') + (formatter.units === 'imperial' ? '"' : '');
+  const decimalText = formatter.formatValue(lengthMm, 'mm');
+  if (formatter.units === 'metric') return decimalText;
+  const inputText = formatter.formatLengthInput(lengthMm, 'size');
+  return `${inputText.includes('/') ? inputText : decimalText}"`;
 }
 
 export function createTable(headings: string[], rows: string[][]): ResultTable {

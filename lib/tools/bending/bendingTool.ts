@@ -16,12 +16,11 @@ function roundUpCutSizeMm(flatMm: number, units: UnitSystem): number {
 }
 
 function createBendingReport(values: BendingValues, blank: FlatBlank, { translate, formatter }: ToolLocale): Report {
-  const headings = (['tools.number', 'tools.angle', 'bending.bendLine', 'bending.deductionShort'] as const).map((key) =>
+  const headings = (['bending.bendAngle', 'bending.bendLine', 'bending.deductionShort'] as const).map((key) =>
     translate(key),
   );
   const rows = blank.bends.map(({ angleDeg, deductionMm }, index) => [
-    String(index + 1),
-    formatBend(angleDeg, formatter),
+    `${index + 1}: ${formatBend(angleDeg, formatter)}`,
     formatFineDimension(blank.bendLinesMm[index] ?? 0, formatter),
     formatFineDimension(deductionMm, formatter),
   ]);

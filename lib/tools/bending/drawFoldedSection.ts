@@ -9,9 +9,7 @@ import { type FoldedLeg, foldLegs, outlineFoldedLegs } from './foldSection';
 
 const MARGINS_PX = { left: 52, right: 52, top: 44, bottom: 44 };
 const LEG_DIMENSION_OFFSET_PX = 24;
-const BEND_ARC_RADIUS_PX = 17;
-/** Beyond this, the outer faces meet too far from the bend to draw. */
-const MAX_VIRTUAL_SHARP_DEG = 135;
+const RIGHT_ANGLE_ARC_RADIUS_PX = 17;
 /** With more legs than this, only the dimension of the field in focus is drawn. */
 const MAX_DIMENSIONED_LEG_COUNT = 7;
 
@@ -30,7 +28,7 @@ function locateOutsideSize(leg: FoldedLeg, thicknessMm: number): [Point, Point] 
   ];
 }
 
-/** The angle bent through, from the extension of `leg` to the next leg. */
+/** The angle bent through at the end of `leg`. */
 function addBendAngle(
   sketch: Sketch,
   leg: FoldedLeg,
@@ -40,16 +38,21 @@ function addBendAngle(
   if (!leg.bendAfter) return;
   const { angleDeg, setbackMm } = leg.bendAfter;
   const outsideDeg = leg.headingDeg + 90 * getOutsideSign(leg);
-  const sharpMm =
-    Math.abs(angleDeg) > MAX_VIRTUAL_SHARP_DEG
-      ? setbackMm
-      : (insideRadiusMm + thicknessMm) * tanDeg(Math.abs(angleDeg) / 2);
-  const vertex = movePoint(movePoint(leg.end, thicknessMm / 2, outsideDeg), sharpMm, leg.headingDeg);
-  sketch.addAngle(vertex, {
+  if (Math.abs(angleDeg) > 90) {
+    // The outer faces meet far from the bend or not at all, so the arc goes round the bend itself.
+    const outsideRadiusMm = insideRadiusMm + thicknessMm;
+    const centre = movePoint(leg.end, thicknessMm / 2 - outsideRadiusMm, outsideDeg);
+    const radiusPx = outsideRadiusMm * sketch.viewport.pxPerMm + 8;
+    sketch.addAngle(centre, { fromDeg: outsideDeg, toDeg: outsideDeg + angleDeg, radiusPx, field });
+    return;
+  }
+  const virtualSharp = movePoint(movePoint(leg.end, thicknessMm / 2, outsideDeg), setbackMm, leg.headingDeg);
+  sketch.addAngle(virtualSharp, {
     fromDeg: leg.headingDeg,
     toDeg: leg.headingDeg + angleDeg,
-    radiusPx: BEND_ARC_RADIUS_PX,
-    labelDeg: (leg.headingDeg + 2 * outsideDeg) / 3,
+    // A shallow bend needs a wider arc, for its label to clear the next leg's dimension line.
+    radiusPx: RIGHT_ANGLE_ARC_RADIUS_PX + 0.6 * (90 - Math.abs(angleDeg)),
+    labelDeg: (leg.headingDeg + outsideDeg) / 2,
     field,
   });
 }

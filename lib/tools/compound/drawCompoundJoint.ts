@@ -16,11 +16,12 @@ import { mapCompoundFields } from './compoundValues';
 type JointView = { fromDeg: number; toDeg: number; depthMm: number; caption: string; span: [number, number] };
 
 const VIEW_SPLIT = 0.56;
-const MARGINS_PX = { left: 24, right: 18, top: 34, bottom: 32 };
+const MARGINS_PX = { left: 24, right: 18, top: 42, bottom: 32 };
 const PLAN_HEADING_DEG = 90;
 /** A sharper turn would need an endless mitre in a flat view. */
 const MAX_DRAWN_TURN_DEG = 160;
 const HATCH_LINE_COUNT = 9;
+const TURN_ARC_RADIUS_PX = 20;
 
 function addWall(sketch: Sketch, [start, end]: [Point, Point], lengthMm: number, normalDeg: number): void {
   sketch.addLine([start, end], 'outline');
@@ -87,13 +88,18 @@ export function drawCompoundJoint(input: MitreCompoundInput, context: DrawingCon
     { ...headings, depthMm: input.widthMm, caption: context.translate('tools.planView'), span: [VIEW_SPLIT, 1] },
     context,
   );
-  const radiusPx = 24;
-  plan.sketch.addAngle(ORIGIN, { ...headings, radiusPx, field: fields.turnDeg });
-  plan.sketch.addLine(
-    [ORIGIN, movePoint(ORIGIN, (radiusPx + 5) / plan.sketch.viewport.pxPerMm, headings.toDeg)],
-    'thinLine',
-    fields.turnDeg,
-  );
+  const turn = { ...headings, radiusPx: TURN_ARC_RADIUS_PX, field: fields.turnDeg };
+  if (plan.second) {
+    const [leftCorner, rightCorner] = plan.first.corners;
+    plan.sketch.addAngle(input.turnDeg > 0 ? rightCorner : leftCorner, {
+      ...turn,
+      labelDeg: input.turnDeg > 0 ? 60 : 120,
+    });
+  } else {
+    const wallNormalEnd = movePoint(ORIGIN, (TURN_ARC_RADIUS_PX + 5) / plan.sketch.viewport.pxPerMm, headings.toDeg);
+    plan.sketch.addLine([ORIGIN, wallNormalEnd], 'thinLine', fields.turnDeg);
+    plan.sketch.addAngle(ORIGIN, turn);
+  }
   addDepthDimension(plan.sketch, plan.first, fields.widthMm);
   return side.sketch.toDrawing(plan.sketch);
 }

@@ -9,6 +9,7 @@ type Rectangle = Record<'bottomLeft' | 'bottomRight' | 'topRight' | 'topLeft', P
 
 const MARGINS_PX = { left: 38, right: 38, top: 38, bottom: 38 };
 const DIMENSION_OFFSET_PX = 18;
+const MIN_OPENING_FOR_DIAGONAL_PX = 40;
 
 function createCentredRectangle(widthMm: number, heightMm: number): Rectangle {
   return {
@@ -55,7 +56,8 @@ export function drawFrame(
   const rightPx = DIMENSION_OFFSET_PX + (outside.topRight.xMm - inner.topRight.xMm) * pxPerMm;
   sketch.addDimension(inner.bottomLeft, inner.bottomRight, -belowPx, bindField(inner, 'widthMm'));
   sketch.addDimension(inner.bottomRight, inner.topRight, -rightPx, bindField(inner, 'heightMm'));
-  sketch.addDimension(outside.bottomLeft, outside.topRight, 0);
+  const openingPx = Math.min(horizontal.insideMm, vertical.insideMm) * pxPerMm;
+  if (openingPx >= MIN_OPENING_FOR_DIAGONAL_PX) sketch.addDimension(outside.bottomLeft, outside.topRight, 0);
 
   const depthXMm = 0.6 * inside.topLeft.xMm;
   sketch.addThickness(createPoint(depthXMm, outside.topLeft.yMm), createPoint(depthXMm, inside.topLeft.yMm), 'member');

@@ -7,7 +7,7 @@ import { getSlopeDeg } from '../slope';
 import type { DrawingContext } from '../tool';
 import { getOtherMember, type MitreValues } from './mitreValues';
 
-const MARGINS_PX = { left: 34, right: 34, top: 50, bottom: 34 };
+const MARGINS_PX = { left: 34, right: 34, top: 42, bottom: 42 };
 
 export function drawSlopeJoint(values: MitreValues, joint: SlopeJoint, context: DrawingContext): Drawing {
   const [depth1Mm, depth2Mm] = [values.member.sizeMm, getOtherMember(values).sizeMm];
@@ -35,6 +35,11 @@ export function drawSlopeJoint(values: MitreValues, joint: SlopeJoint, context: 
   addDepthDimension(sketch, first, 'member');
   addDepthDimension(sketch, second, values.hasOtherMember ? 'otherMember' : 'member');
   const sawText = `${context.translate('mitre.saw')} ${formatAnglePair(joint.sawDeg, context.formatter)}`;
-  sketch.addLeader(first.corners[0], 90 + (first.headingDeg + second.headingDeg) / 2, 24, { text: sawText });
+  const [topCorner, bottomCorner] = first.corners;
+  const upwardDeg = 90 + (first.headingDeg + second.headingDeg) / 2;
+  const hasRoomAbove = joint.outsideEdge === 'top' || joint.includedDeg > 120;
+  sketch.addLeader(hasRoomAbove ? topCorner : bottomCorner, hasRoomAbove ? upwardDeg : upwardDeg + 180, 20, {
+    text: sawText,
+  });
   return sketch.toDrawing();
 }

@@ -22,7 +22,7 @@ export function drawRailing(input: RailingInput, spacing: Spacing, context: Draw
   const { balusterWidthMm, heightMeasured = 'plumbClear', railDepthsSumMm } = input;
   const slopeDeg = input.kind === 'sloped' ? Math.abs(input.slopeDeg) : 0;
   // Posts are not part of the input, and rails only sometimes, so they get a size that suits the drawing.
-  const postMm = 0.028 * Math.max(openingMm, clearMm);
+  const postMm = Math.min(0.05 * clearMm, 0.2 * openingMm);
   const railMm = (railDepthsSumMm === undefined ? postMm : railDepthsSumMm / 2) / cosDeg(slopeDeg);
   const locatePoint = (xMm: number, aboveRailMm: number): Point =>
     createPoint(xMm, xMm * tanDeg(slopeDeg) + aboveRailMm);

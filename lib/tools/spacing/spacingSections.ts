@@ -1,6 +1,7 @@
 import type { Spacing, SpacingInput } from '../../calc';
 import type { MessageKey } from '../../i18n';
-import { formatAngle, formatDimension } from '../formatFigures';
+import { formatInchFraction, type Formatter, MM_PER_INCH } from '../../units';
+import { formatAngle } from '../formatFigures';
 import type { ResultFigure, ResultSection, ResultTable, ToolLocale } from '../tool';
 
 /** `endMm` is the far post's mark, where the column has one. */
@@ -16,18 +17,24 @@ function listMarkColumns({ kind }: SpacingInput, spacing: Spacing): MarkColumn[]
   return columns;
 }
 
+/** As a tape shows it: whole millimetres, or inches without feet. */
+function formatMark(markMm: number | undefined, formatter: Formatter): string {
+  if (markMm === undefined) return '';
+  return formatter.units === 'imperial'
+    ? `${formatInchFraction(markMm / MM_PER_INCH)}"`
+    : formatter.formatNumber(markMm, 0);
+}
+
 /** Each running mark is rounded by itself, so rounding never accumulates. The last row is the far post. */
 function createSetOutTable(input: SpacingInput, spacing: Spacing, { translate, formatter }: ToolLocale): ResultTable {
   const columns = listMarkColumns(input, spacing);
-  const formatMark = (markMm: number | undefined): string =>
-    markMm === undefined ? '' : formatDimension(markMm, formatter, 0);
   return {
     headings: [translate('tools.number'), ...columns.map(({ heading }) => translate(heading))],
     rowCount: spacing.count + 1,
     formatRow: (index) =>
       index < spacing.count
-        ? [String(index + 1), ...columns.map(({ marksMm }) => formatMark(marksMm[index]))]
-        : [translate('spacing.post'), ...columns.map(({ endMm }) => formatMark(endMm))],
+        ? [String(index + 1), ...columns.map(({ marksMm }) => formatMark(marksMm[index], formatter))]
+        : [translate('spacing.post'), ...columns.map(({ endMm }) => formatMark(endMm, formatter))],
   };
 }
 
@@ -46,8 +53,6 @@ function listFigures({ kind }: SpacingInput, spacing: Spacing, { formatter }: To
     value: formatter.formatLength(lengthMm),
   });
   const figures: ResultFigure[] = [
-    { label: 'spacing.balusters', value: String(spacing.count) },
-    createLengthFigure('spacing.gap', spacing.gapMm),
     createLengthFigure('spacing.pitch', pitchMm),
     createLengthFigure('spacing.balusterLength', balusterOverallMm),
   ];

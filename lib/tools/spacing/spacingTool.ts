@@ -33,10 +33,8 @@ function evaluateSpacing(values: SpacingValues, locale: ToolLocale): Evaluation<
   return {
     calculation: addSlopeWorking(calculation, { s: values.slope }),
     headline: [
-      {
-        label: 'spacing.countAndGap',
-        value: spacing && `${spacing.count} · ${locale.formatter.formatLength(spacing.gapMm)}`,
-      },
+      { label: 'spacing.gap', value: spacing && locale.formatter.formatLength(spacing.gapMm) },
+      { label: 'spacing.balusters', value: spacing && String(spacing.count) },
     ],
     report: spacing && createSpacingReport(values, input, spacing, locale),
   };

@@ -9,6 +9,7 @@ export const UNWRAPPED_TUBE_HEIGHT_PX = 190;
 export const QUARTER_LINES_DEG = [0, 90, 180, 270, 360];
 
 const MARGINS_PX = { left: 40, right: 22, top: 36, bottom: 26 };
+const MIN_WIDTH_FOR_ALL_LABELS_PX = 140;
 /** A screen needs only one point in this many. */
 const SCREEN_CURVE_STRIDE = 6;
 
@@ -30,9 +31,11 @@ export function drawUnwrappedTube(cut: Fishmouth, referenceMm: number, context: 
   sketch.addLine([createPoint(0, 0), createPoint(wrapMm, 0)], 'dashedLine');
   sketch.addDimension(topLeft, topRight, 14);
   sketch.addDimension(createPoint(0, 0), createPoint(0, depthMm), 18);
+  const isNarrow = wrapMm * sketch.viewport.pxPerMm < MIN_WIDTH_FOR_ALL_LABELS_PX;
   for (const stationDeg of QUARTER_LINES_DEG) {
     const foot = createPoint((wrapMm * stationDeg) / 360, 0);
     sketch.addLine([foot, createPoint(foot.xMm, referenceMm)], 'centerLine');
+    if (isNarrow && stationDeg % 360 !== 0) continue;
     sketch.addLabel(foot, formatAngle(stationDeg, context.formatter), { directionDeg: -90, gapPx: 2, isMuted: true });
   }
   return sketch.toDrawing();

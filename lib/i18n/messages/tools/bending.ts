@@ -145,7 +145,7 @@ export const bending = {
     es: 'DIN 6935 no deduce nada en pliegues de menos de 15°. En el pliegue {{number}} se desprecian así {{amount}}.',
   },
   sendToPlate: {
-    en: 'Make the blank a plate',
+    en: 'Use blank as a plate',
     nl: 'Van de uitslag een plaat maken',
     de: 'Zuschnitt als Blech anlegen',
     fr: 'Créer la tôle du flan',

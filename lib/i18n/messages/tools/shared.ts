@@ -16,6 +16,7 @@ export const tools = {
     fr: '{{label}} : {{text}}',
     es: '{{label}}: {{text}}',
   },
+  warningBelow: { en: 'Warning ↓', nl: 'Let op ↓', de: 'Warnung ↓', fr: 'Alerte ↓', es: 'Aviso ↓' },
   angle: { en: 'Angle', nl: 'Hoek', de: 'Winkel', fr: 'Angle', es: 'Ángulo' },
   slope: { en: 'Slope', nl: 'Helling', de: 'Neigung', fr: 'Pente', es: 'Pendiente' },
   slope1: { en: 'Slope 1', nl: 'Helling 1', de: 'Neigung 1', fr: 'Pente 1', es: 'Pendiente 1' },
@@ -160,7 +161,7 @@ export const savedCalculations = {
   emptyMessage: {
     en: 'Open a tool and tap the save button at the top to keep a calculation by name.',
     nl: 'Open een tool en tik bovenaan op opslaan om een berekening met een naam te bewaren.',
-    de: 'Öffnen Sie ein Werkzeug und tippen Sie oben auf Speichern, um eine Berechnung zu behalten.',
+    de: 'Öffnen Sie einen Rechner und tippen Sie oben auf Speichern, um eine Berechnung zu behalten.',
     fr: 'Ouvrez un outil et touchez le bouton d’enregistrement en haut pour garder un calcul.',
     es: 'Abra una herramienta y toque el botón de guardar, arriba, para conservar un cálculo.',
   },

@@ -142,13 +142,6 @@ export const spacing = {
     fr: 'Hauteur cumulée des deux lisses',
     es: 'Canto de los dos largueros juntos',
   },
-  countAndGap: {
-    en: 'Balusters · equal gap',
-    nl: 'Spijlen · gelijke tussenruimte',
-    de: 'Füllstäbe · lichter Abstand',
-    fr: 'Barreaux · vide égal',
-    es: 'Barrotes · separación igual',
-  },
   gap: {
     en: 'Equal gap',
     nl: 'Gelijke tussenruimte',

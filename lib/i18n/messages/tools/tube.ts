@@ -166,7 +166,7 @@ export const tube = {
     fr: 'Pas d’imprimante ? Tracez un trait d’équerre autour du piquage à la pointe et reportez chaque cote en arrière. 0° est le côté aigu ; tournez en sens antihoraire, vu du bout libre.',
     es: '¿Sin impresora? Trace una línea a escuadra alrededor del injerto en la punta y mida cada valor hacia atrás. 0° es el lado agudo; siga en sentido antihorario, visto desde el extremo libre.',
   },
-  printTemplate: { en: 'Print 1:1', nl: '1:1 afdrukken', de: '1:1 drucken', fr: 'Imprimer 1:1', es: 'Imprimir 1:1' },
+  printTemplate: { en: 'Print 1:1', nl: 'Print 1:1', de: 'Druck 1:1', fr: 'Imprimer 1:1', es: 'Imprimir 1:1' },
   shareTemplate: { en: 'Share 1:1', nl: '1:1 delen', de: '1:1 teilen', fr: 'Partager 1:1', es: 'Compartir 1:1' },
   pageNumber: {
     en: 'Page {{page}} of {{total}} (row {{row}}, column {{column}})',
