@@ -6,7 +6,7 @@ import { useStore } from '@/contexts/StoreContext';
 import type { Calculator } from '@/hooks/tools/useCalculator';
 import { useTranslatedOptions } from '@/hooks/tools/useTranslatedOptions';
 import { useAction } from '@/hooks/useAction';
-import { MEASURING_LINES, type MitredRectangle } from '@/lib/calc';
+import { FAR_END_CUTS, MEASURING_LINES, type MitredRectangle, SLOPE_EDGES } from '@/lib/calc';
 import {
   createFrameInfill,
   MITRE_MODES,
@@ -65,8 +65,10 @@ function PieceFields({ calculator }: MitreProps): ReactElement {
 }
 
 function SlopeFields({ calculator }: MitreProps): ReactElement {
-  const { lastSlope, bindValue } = calculator;
+  const { lastSlope, bindNumber, bindValue } = calculator;
   const { translate } = useLocale();
+  const translateOptions = useTranslatedOptions();
+  const farEndOptions = translateOptions(FAR_END_CUTS, (cut) => `mitre.${cut}`);
   return (
     <>
       <SlopeField {...bindValue('slope1')} lastSlope={lastSlope} />
@@ -74,6 +76,13 @@ function SlopeFields({ calculator }: MitreProps): ReactElement {
       <Text variant="caption" color="textMuted">
         {translate('tools.slopeHint')}
       </Text>
+      <Row>
+        <LengthField {...bindNumber('length1Mm')} />
+        <LengthField {...bindNumber('length2Mm')} />
+      </Row>
+      <Segmented {...bindValue('measuredAlong')} options={translateOptions(SLOPE_EDGES, (edge) => `tools.${edge}`)} />
+      <Segmented {...bindValue('farEnd1')} options={farEndOptions} />
+      <Segmented {...bindValue('farEnd2')} options={farEndOptions} />
     </>
   );
 }
@@ -100,7 +109,7 @@ export function MitreScreen({ calculator }: MitreProps): ReactElement {
   const translateOptions = useTranslatedOptions();
   const ModeFields = FIELDS_BY_MODE[mode];
   const [member, otherMember] = [bindValue('member'), bindValue('otherMember')];
-  const cutMembers = mode === 'frame' && hasOtherMember ? [member, otherMember] : [member];
+  const cutMembers = mode !== 'piece' && hasOtherMember ? [member, otherMember] : [member];
   return (
     <ToolScreen
       calculator={calculator}
@@ -111,11 +120,11 @@ export function MitreScreen({ calculator }: MitreProps): ReactElement {
           options={translateOptions(MITRE_MODES, (name) => `mitre.${name}`)}
         />
       }
-      mainAction={mode === 'slope' ? undefined : <AddToProjectButton pieces={report?.pieces} members={cutMembers} />}
+      mainAction={<AddToProjectButton pieces={report?.pieces} members={cutMembers} />}
     >
       <ModeFields calculator={calculator} />
       <MemberField {...member}>
-        {mode === 'slope' ? null : <LengthField kind="size" {...bindNumber('kerfMm')} />}
+        <LengthField kind="size" {...bindNumber('kerfMm')} />
       </MemberField>
       <SwitchRow
         {...bindValue('hasOtherMember')}

@@ -5,6 +5,7 @@ import type { ResultTable } from '@/lib/tools';
 import { Button, createStyles, SPACE, Text } from '../ui';
 
 const PAGE_ROW_COUNT = 50;
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 function TableRow({ cells, isHeading }: { cells: string[]; isHeading?: boolean }): ReactElement {
   const styles = useStyles();
@@ -15,7 +16,7 @@ function TableRow({ cells, isHeading }: { cells: string[]; isHeading?: boolean }
         return (
           <Text
             key={index}
-            variant={isFigure ? 'strong' : 'label'}
+            variant={isFigure && cells.length <= MAX_LARGE_TEXT_COLUMN_COUNT ? 'strong' : 'label'}
             color={isFigure ? 'text' : 'textMuted'}
             style={index > 0 ? styles.figure : styles.name}
           >

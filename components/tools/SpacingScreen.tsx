@@ -83,14 +83,14 @@ function CurvedFields({ calculator }: SpacingProps): ReactElement {
 const FIELDS_BY_KIND = { straight: StraightFields, sloped: SlopedFields, curved: CurvedFields };
 
 function GapLimitHints({ onSelect }: { onSelect: (maxGapMm: number) => void }): ReactElement {
-  const { translate, formatter } = useLocale();
+  const { translate } = useLocale();
   const choose = useChoose();
   const title = translate('spacing.usualLimits');
   const openLimits = async (): Promise<void> => {
-    const options = GAP_LIMITS.map(({ region, rule, limitMm, maxGapMm }) => ({
+    const options = GAP_LIMITS.map(({ region, rule, limit, maxGapMm }) => ({
       value: maxGapMm,
       label: translate(region),
-      description: translate(rule, { limit: formatter.formatLength(limitMm) }),
+      description: translate(rule, { limit }),
     }));
     const maxGapMm = await choose({ title, options });
     if (maxGapMm !== undefined) onSelect(maxGapMm);

@@ -5,8 +5,7 @@ function listFactorSteps({ kFactor, dinK }: FlatBlank): Step[] {
   const kFactorStep: Step = { symbol: 'K', label: 'bending.kFactor', value: kFactor, unit: 'ratio' };
   if (dinK === undefined) return [kFactorStep];
   const isClamped = dinK === 0 || dinK === 1;
-  // Fractions, since a decimal separator in a formula would not follow the language.
-  const formula = isClamped ? undefined : '65 ÷ 100 + log({r} ÷ {t}) ÷ 2';
+  const formula = isClamped ? undefined : '0.65 + 0.5 × log({r} ÷ {t})';
   return [
     { symbol: 'k', label: 'bending.dinFactor', formula, value: dinK, unit: 'ratio' },
     { ...kFactorStep, formula: '{k} ÷ 2' },

@@ -6,15 +6,19 @@ import { GEOMETRY_SOURCE, type Issue, type Step } from './calculation';
 export type WorkingLine = { symbol: string; label?: string; formula?: string; substitution?: string; result: string };
 
 const SYMBOL_PATTERN = /\{([^}]+)\}/g;
+const DECIMAL_CONSTANT_PATTERN = /\b\d+\.\d+/g;
 /** More digits than elsewhere, so that the user's own calculator reproduces the result. */
 const WORKING_DECIMALS: Partial<Record<Unit, number>> = { 'kg/m': 4, kg: 3, m: 4, 'm2/m': 4 };
 
 export function formatWorking(steps: Step[], formatter: Formatter, translate: Translate): WorkingLine[] {
   const operandsBySymbol = new Map<string, string>();
-  return steps.map(({ symbol, label, formula, value, unit }) => {
+  return steps.map(({ symbol, label, formula: rawFormula, value, unit }) => {
+    const formula = rawFormula?.replace(DECIMAL_CONSTANT_PATTERN, (constant) =>
+      formatter.formatValue(Number(constant), 'ratio'),
+    );
     const result = formatter.formatQuantity(value, unit, WORKING_DECIMALS[unit]);
     const substitution = formula?.replace(SYMBOL_PATTERN, (_, name: string) => operandsBySymbol.get(name) ?? name);
-    operandsBySymbol.set(symbol, value < 0 ? `(${result})` : result);
+    operandsBySymbol.set(symbol, result.startsWith('-') ? `(${result})` : result);
     return {
       symbol,
       label: label && translate(label),

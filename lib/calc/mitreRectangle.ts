@@ -3,7 +3,8 @@ import { TOLERANCE_MM } from '../geometry/contour';
 import { type Calculation, GEOMETRY_SOURCE, type Step } from './calculation';
 import { kerfRule, lengthRule, MEASURING_LINES, sizeRule, validateInput } from './inputRules';
 import { listSawSwingWarnings } from './mitreCut';
-import { createSetbackFactorStep, type MitredPiece, mitreFrame } from './mitreFrame';
+import { createSetbackFactorStep, type MitredPiece } from './mitredPiece';
+import { mitreFrame } from './mitreFrame';
 
 const inputSchema = z.object({
   widthMm: lengthRule,

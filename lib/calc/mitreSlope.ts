@@ -13,9 +13,6 @@ export type SlopeJoint = {
   sawDeg: [number, number];
   setbackMm: [number, number];
   outsideEdge: 'top' | 'bottom';
-  /** The saw setting for a plumb or a level end of each member. */
-  plumbEndDeg: [number, number];
-  levelEndDeg: [number, number];
 };
 
 const MIN_INCLUDED_DEG = 0.1;
@@ -37,8 +34,6 @@ export function mitreSlope(input: MitreSlopeInput): Calculation<SlopeJoint> {
     sawDeg: [first.sawDeg, second.sawDeg],
     setbackMm: [first.setbackMm, second.setbackMm],
     outsideEdge: slope2Deg > slope1Deg ? 'bottom' : 'top',
-    plumbEndDeg: [Math.abs(slope1Deg), Math.abs(slope2Deg)],
-    levelEndDeg: [90 - Math.abs(slope1Deg), 90 - Math.abs(slope2Deg)],
   };
   const jointSteps: Step[] = [
     { symbol: 's1', label: 'tools.slope1', value: slope1Deg, unit: 'deg' },

@@ -34,6 +34,10 @@ export function movePoint(point: Point, distanceMm: number, directionDeg: number
   return getPolarPoint(point, distanceMm, toRadians(directionDeg));
 }
 
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return createPoint(from.xMm + fraction * (to.xMm - from.xMm), from.yMm + fraction * (to.yMm - from.yMm));
+}
+
 /** The canvas has its y axis down. */
 function toCanvasRad(directionDeg: number): number {
   return -toRadians(directionDeg);

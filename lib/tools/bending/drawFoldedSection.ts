@@ -1,8 +1,8 @@
-import { type FlatBlank, tanDeg } from '../../calc';
+import type { FlatBlank } from '../../calc';
 import type { Drawing } from '../../drawing';
 import type { Point } from '../../geometry';
 import { formatFineDimension } from '../formatFigures';
-import { createPoint, movePoint, Sketch } from '../sketch';
+import { interpolatePoint, movePoint, Sketch } from '../sketch';
 import type { DrawingContext } from '../tool';
 import type { BendingValues } from './bendingValues';
 import { type FoldedLeg, foldLegs, outlineFoldedLegs } from './foldSection';
@@ -60,7 +60,7 @@ function addBendAngle(
 function addPlateDimensions(sketch: Sketch, leg: FoldedLeg, values: BendingValues, context: DrawingContext): void {
   const { thicknessMm, insideRadiusMm } = values;
   const insideDeg = leg.headingDeg - 90 * getOutsideSign(leg);
-  const nearFreeEdge = createPoint(0.8 * leg.start.xMm + 0.2 * leg.end.xMm, 0.8 * leg.start.yMm + 0.2 * leg.end.yMm);
+  const nearFreeEdge = interpolatePoint(leg.start, leg.end, 0.2);
   sketch.addThickness(
     movePoint(nearFreeEdge, -thicknessMm / 2, insideDeg),
     movePoint(nearFreeEdge, thicknessMm / 2, insideDeg),

@@ -16,7 +16,7 @@ import { mapCompoundFields } from './compoundValues';
 type JointView = { fromDeg: number; toDeg: number; depthMm: number; caption: string; span: [number, number] };
 
 const VIEW_SPLIT = 0.56;
-const MARGINS_PX = { left: 24, right: 18, top: 42, bottom: 32 };
+const MARGINS_PX = { left: 34, right: 22, top: 42, bottom: 32 };
 const PLAN_HEADING_DEG = 90;
 /** A sharper turn would need an endless mitre in a flat view. */
 const MAX_DRAWN_TURN_DEG = 160;

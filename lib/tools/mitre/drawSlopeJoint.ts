@@ -1,13 +1,40 @@
 import type { SlopeJoint } from '../../calc';
 import type { Drawing } from '../../drawing';
-import { formatAnglePair } from '../formatFigures';
-import { addDepthDimension, addNumberedMembers, addSlopeAngle, outlineMember } from '../jointSketch';
-import { Sketch } from '../sketch';
+import { measureDistanceMm } from '../../geometry';
+import { formatAnglePair, formatDimension } from '../formatFigures';
+import {
+  addDepthDimension,
+  addNumberedMembers,
+  addSlopeAngle,
+  type MemberOutline,
+  outlineMember,
+} from '../jointSketch';
+import { interpolatePoint, Sketch } from '../sketch';
 import { getSlopeDeg } from '../slope';
 import type { DrawingContext } from '../tool';
 import { getOtherMember, type MitreValues } from './mitreValues';
 
 const MARGINS_PX = { left: 34, right: 34, top: 42, bottom: 42 };
+
+/** The member is drawn shortened, so this is shown only for the field in focus. */
+function addLengthDimension(
+  sketch: Sketch,
+  { corners, isArriving }: MemberOutline,
+  values: MitreValues,
+  context: DrawingContext,
+): void {
+  const field = isArriving ? 'length1Mm' : 'length2Mm';
+  if (field !== context.activeField) return;
+  const [jointTop, jointBottom, freeBottom, freeTop] = corners;
+  const depthFraction = { top: 0, centre: 0.5, bottom: 1 }[values.measuredAlong];
+  const [atJoint, atFreeEnd] = [
+    interpolatePoint(jointTop, jointBottom, depthFraction),
+    interpolatePoint(freeTop, freeBottom, depthFraction),
+  ];
+  const offsetPx = 14 + measureDistanceMm(freeTop, atFreeEnd) * sketch.viewport.pxPerMm;
+  const text = formatDimension(values[field], context.formatter);
+  sketch.addDimension(atFreeEnd, atJoint, isArriving ? offsetPx : -offsetPx, { field, text });
+}
 
 export function drawSlopeJoint(values: MitreValues, joint: SlopeJoint, context: DrawingContext): Drawing {
   const [depth1Mm, depth2Mm] = [values.member.sizeMm, getOtherMember(values).sizeMm];
@@ -34,6 +61,7 @@ export function drawSlopeJoint(values: MitreValues, joint: SlopeJoint, context: 
   addSlopeAngle(sketch, second, 'slope2');
   addDepthDimension(sketch, first, 'member');
   addDepthDimension(sketch, second, values.hasOtherMember ? 'otherMember' : 'member');
+  for (const member of [first, second]) addLengthDimension(sketch, member, values, context);
   const sawText = `${context.translate('mitre.saw')} ${formatAnglePair(joint.sawDeg, context.formatter)}`;
   const [topCorner, bottomCorner] = first.corners;
   const upwardDeg = 90 + (first.headingDeg + second.headingDeg) / 2;

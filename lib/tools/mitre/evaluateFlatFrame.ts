@@ -1,32 +1,16 @@
 import { type MitredPiece, type MitredRectangle, mitreFrame, mitreRectangle } from '../../calc';
 import type { SectionShape } from '../../profiles';
-import type { Formatter } from '../../units';
 import { getResult } from '../fields';
 import { formatAnglePair, formatDimension } from '../formatFigures';
 import { createPiece, findMemberProfile, listMemberProfiles, type Member } from '../member';
 import type { Evaluation, Report, ResultFigure, ResultSection, ToolLocale } from '../tool';
 import { drawFrame } from './drawFrame';
-import { drawPiece, PIECE_DRAWING_HEIGHT_PX } from './drawPiece';
+import { drawPiece } from './drawPiece';
 import { getOtherMember, type MitreValues } from './mitreValues';
+import { createPieceSection, formatEdgeAngles, listPieceFigures } from './pieceSection';
 
 /** These cannot be turned over between cuts, so neighbouring pieces cannot share one. */
 const HANDED_SHAPES: SectionShape[] = ['angle', 'channel', 'tee', 'lTube', 'tTube', 'zTube'];
-
-export function formatEdgeAngles([firstDeg, secondDeg]: [number, number], formatter: Formatter): string {
-  return formatAnglePair([90 - Math.abs(firstDeg), 90 - Math.abs(secondDeg)], formatter);
-}
-
-function listPieceFigures(piece: MitredPiece, formatter: Formatter): ResultFigure[] {
-  return [
-    { label: 'mitre.overall', value: formatter.formatLength(piece.overallMm) },
-    {
-      label: 'mitre.shortPoints',
-      value: formatter.formatLength(piece.overallMm - Math.abs(piece.setbackMm[0]) - Math.abs(piece.setbackMm[1])),
-    },
-    { label: 'mitre.sawSettingFromSquare', value: formatAnglePair(piece.sawDeg, formatter) },
-    { label: 'mitre.edgeAngle', value: formatEdgeAngles(piece.sawDeg, formatter) },
-  ];
-}
 
 function createStockSection(
   stock: { stockMm: number; sharedStockMm: number | null },
@@ -51,11 +35,9 @@ function createFrameReport(values: MitreValues, frame: MitredRectangle, locale: 
     { title: translate('mitre.horizontals'), member: values.member, piece: frame.horizontal },
     { title: translate('mitre.verticals'), member: getOtherMember(values), piece: frame.vertical },
   ];
-  const pieceSections = sides.map(({ title, member, piece }): ResultSection => ({
-    title: `${title} · ${translate('common.pieces', { count: 2 })}`,
-    drawing: { heightPx: PIECE_DRAWING_HEIGHT_PX, draw: (context) => drawPiece(piece, member.sizeMm, context) },
-    figures: listPieceFigures(piece, formatter),
-  }));
+  const pieceSections = sides.map(({ title, member, piece }) =>
+    createPieceSection(`${title} · ${translate('common.pieces', { count: 2 })}`, piece, member.sizeMm, formatter),
+  );
   const squaringSection: ResultSection = {
     title: translate('mitre.squaring'),
     figures: [

@@ -1,51 +1,38 @@
-import { mitreSlope, type SlopeJoint } from '../../calc';
-import type { MessageKey } from '../../i18n';
+import { mitreSlopePieces, type SlopePieces } from '../../calc';
 import { getResult } from '../fields';
-import { createTable, formatAngle, formatAnglePair } from '../formatFigures';
-import { listMemberProfiles } from '../member';
+import { formatAngle, formatAnglePair } from '../formatFigures';
+import { createPiece, listMemberProfiles } from '../member';
 import { addSlopeWorking, getSlopeDeg } from '../slope';
-import type { Evaluation, Report, ToolLocale } from '../tool';
+import type { Evaluation, Report, ResultSection, ToolLocale } from '../tool';
 import { drawSlopeJoint } from './drawSlopeJoint';
-import { formatEdgeAngles } from './evaluateFlatFrame';
 import { getOtherMember, type MitreValues } from './mitreValues';
+import { createPieceSection, formatEdgeAngles } from './pieceSection';
 
-function createSlopeReport(values: MitreValues, joint: SlopeJoint, { translate, formatter }: ToolLocale): Report {
-  const headings = ['', translate('tools.member', { number: 1 }), translate('tools.member', { number: 2 })];
-  const createAngleRow = (label: MessageKey, anglesDeg: number[]): string[] => [
-    translate(label),
-    ...anglesDeg.map((angleDeg) => formatAngle(angleDeg, formatter)),
+function createSlopeReport(values: MitreValues, joint: SlopePieces, { translate, formatter }: ToolLocale): Report {
+  const [first, second] = joint.pieces;
+  const parts = [
+    { member: values.member, piece: first },
+    { member: getOtherMember(values), piece: second },
   ];
-  const formatLongEdge = (setbackMm: number): string => {
-    if (setbackMm === 0) return '–';
-    const isTopLong = joint.outsideEdge === 'top' ? setbackMm > 0 : setbackMm < 0;
-    return translate(isTopLong ? 'tools.top' : 'tools.bottom');
+  const pieceSections = parts.map(({ member, piece }, index) =>
+    createPieceSection(translate('tools.member', { number: index + 1 }), piece, member.sizeMm, formatter),
+  );
+  const stockSection: ResultSection = {
+    title: translate('mitre.stockTitle'),
+    figures: [{ label: 'mitre.stock', value: formatter.formatLength(first.stockMm + second.stockMm) }],
   };
-  const jointRows = [
-    createAngleRow('mitre.sawSettingFromSquare', joint.sawDeg),
-    createAngleRow(
-      'mitre.edgeAngle',
-      joint.sawDeg.map((sawDeg) => 90 - Math.abs(sawDeg)),
-    ),
-    [translate('mitre.setback'), ...joint.setbackMm.map((setbackMm) => formatter.formatLength(Math.abs(setbackMm)))],
-    [translate('mitre.longEdge'), ...joint.setbackMm.map(formatLongEdge)],
-  ];
-  const freeEndRows = [
-    createAngleRow('mitre.plumbEnd', joint.plumbEndDeg),
-    createAngleRow('mitre.levelEnd', joint.levelEndDeg),
-  ];
   return {
     drawOverview: (context) => drawSlopeJoint(values, joint, context),
-    sections: [
-      { title: translate('mitre.cut'), table: createTable(headings, jointRows) },
-      { title: translate('mitre.freeEnds'), table: createTable(headings, freeEndRows) },
-    ],
-    profiles: listMemberProfiles([values.member, getOtherMember(values)]),
+    sections: [...pieceSections, stockSection],
+    profiles: listMemberProfiles(parts.map((part) => part.member)),
+    pieces: parts.map(({ member, piece }) => createPiece(member, piece.overallMm, 1, piece.sawDeg)),
   };
 }
 
-export function evaluateSlope(values: MitreValues, locale: ToolLocale): Evaluation<SlopeJoint> {
+export function evaluateSlope(values: MitreValues, locale: ToolLocale): Evaluation<SlopePieces> {
   const { formatter } = locale;
-  const calculation = mitreSlope({
+  const calculation = mitreSlopePieces({
+    ...values,
     slope1Deg: getSlopeDeg(values.slope1),
     slope2Deg: getSlopeDeg(values.slope2),
     depth1Mm: values.member.sizeMm,

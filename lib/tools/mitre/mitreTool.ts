@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
-import type { MitredPiece, MitredRectangle, SlopeJoint } from '../../calc';
+import type { MitredPiece, MitredRectangle, SlopePieces } from '../../calc';
 import { renameIssueFields } from '../fields';
 import type { Evaluation, Tool, ToolLocale } from '../tool';
 import { evaluateFrame, evaluatePiece } from './evaluateFlatFrame';
 import { evaluateSlope } from './evaluateSlope';
 import { createMitreDefaults, type MitreValues, mitreValuesSchema } from './mitreValues';
 
-export type MitreResult = MitredRectangle | MitredPiece | SlopeJoint;
+export type MitreResult = MitredRectangle | MitredPiece | SlopePieces;
 
 const EVALUATORS = { frame: evaluateFrame, piece: evaluatePiece, slope: evaluateSlope };
 
@@ -43,6 +43,11 @@ export const MITRE_TOOL: Tool<MitreValues, MitreResult> = {
     secondCornerDeg: 'mitre.secondCornerAngle',
     slope1: 'tools.slope1',
     slope2: 'tools.slope2',
+    length1Mm: 'mitre.length1',
+    length2Mm: 'mitre.length2',
+    measuredAlong: 'tools.measuredAt',
+    farEnd1: 'mitre.farEnd1',
+    farEnd2: 'mitre.farEnd2',
     member: 'mitre.depth',
     hasOtherMember: 'mitre.hasOtherMember',
     otherMember: 'mitre.otherDepth',

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { MEASURING_LINES } from '../../calc';
+import { FAR_END_CUTS, MEASURING_LINES, SLOPE_EDGES } from '../../calc';
 import { selectDefaultMm, storedNumberSchema } from '../fields';
 import { createMember, type Member, memberSchema } from '../member';
 import { createSlope, slopeSchema } from '../slope';
@@ -21,6 +21,11 @@ export const mitreValuesSchema = z.object({
   secondCornerDeg: storedNumberSchema,
   slope1: slopeSchema,
   slope2: slopeSchema,
+  length1Mm: storedNumberSchema,
+  length2Mm: storedNumberSchema,
+  measuredAlong: z.enum(SLOPE_EDGES),
+  farEnd1: z.enum(FAR_END_CUTS),
+  farEnd2: z.enum(FAR_END_CUTS),
   member: memberSchema,
   hasOtherMember: z.boolean(),
   otherMember: memberSchema,
@@ -43,6 +48,11 @@ export function createMitreDefaults({ units, sizing, defaultKerfMm }: ToolSettin
     secondCornerDeg: 135,
     slope1: createSlope(35, units),
     slope2: createSlope(0, units),
+    length1Mm: selectDefaultMm(units, 2000, 72),
+    length2Mm: selectDefaultMm(units, 300, 12),
+    measuredAlong: 'top',
+    farEnd1: 'square',
+    farEnd2: 'square',
     member,
     hasOtherMember: false,
     otherMember: member,

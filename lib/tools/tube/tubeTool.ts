@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import { type Fishmouth, fishmouth } from '../../calc';
+import { formatInchFraction, MM_PER_INCH } from '../../units';
 import { getResult } from '../fields';
-import { createTable, formatAngle, formatDimension, formatFineDimension } from '../formatFigures';
+import { createTable, formatAngle, formatDimension } from '../formatFigures';
 import type { Evaluation, Report, ResultSection, Tool, ToolLocale } from '../tool';
 import { drawTubeJoint } from './drawTubeJoint';
 import { drawUnwrappedTube, UNWRAPPED_TUBE_HEIGHT_PX } from './drawUnwrappedTube';
@@ -13,11 +14,14 @@ function createOrdinateSection(
   { translate, formatter }: ToolLocale,
 ): ResultSection {
   // On a small tube, 1/16 in is too coarse for the curve.
-  const formatOrdinate = formatter.units === 'imperial' ? formatFineDimension : formatDimension;
+  const formatOrdinate = (lengthMm: number): string =>
+    formatter.units === 'imperial'
+      ? `${formatInchFraction(lengthMm / MM_PER_INCH, 32)}"`
+      : formatDimension(lengthMm, formatter);
   const rows = [...stationsDeg, 360].map((stationDeg, index) => [
     formatAngle(stationDeg, formatter),
-    formatOrdinate((wrapMm * stationDeg) / 360, formatter),
-    formatOrdinate(cutbackMm[index % cutbackMm.length] ?? 0, formatter),
+    formatOrdinate((wrapMm * stationDeg) / 360),
+    formatOrdinate(cutbackMm[index % cutbackMm.length] ?? 0),
   ]);
   return {
     title: translate('tube.ordinates'),
@@ -30,7 +34,7 @@ function createTubeReport(values: TubeValues, cut: Fishmouth, locale: ToolLocale
   const { translate, formatter } = locale;
   const layout = layOutTemplate(cut, values.pageSize, formatter.units);
   const templateSection: ResultSection = {
-    title: translate('tube.template'),
+    title: translate('tube.preview'),
     drawing: {
       heightPx: UNWRAPPED_TUBE_HEIGHT_PX,
       draw: (context) => drawUnwrappedTube(cut, layout.referenceMm, context),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { mitreFrame, mitreRectangle, mitreSlope } from '@/lib/calc';
+import { mitreFrame, mitreRectangle, mitreSlope, mitreSlopePieces } from '@/lib/calc';
 import {
   expectSolution,
   generateDecimal,
@@ -117,10 +117,6 @@ describe('mitreSlope', () => {
     );
   });
 
-  test('a plumb end is the slope from square, and a level end its complement', () => {
-    expect(expectSolution(joinSlopes(-35, 0)).result).toMatchObject({ plumbEndDeg: [35, 0], levelEndDeg: [55, 90] });
-  });
-
   test('equal slopes need no cut, even with unequal depths', () => {
     expect(joinSlopes(30, 30, 100)).toMatchObject({
       result: { sawDeg: [0, 0] },
@@ -130,5 +126,42 @@ describe('mitreSlope', () => {
 
   test('refuses a member that doubles back', () => {
     expect(listRefusals(joinSlopes(90, -90))).toEqual(['slope2Deg: tools.doublesBack']);
+  });
+});
+
+describe('mitreSlopePieces', () => {
+  // A stringer that rises from the floor at 45° and levels off. The joint takes 200 × tan 22.5° = 82.84 off each bottom edge.
+  const STRINGER = {
+    slope1Deg: 45,
+    slope2Deg: 0,
+    depth1Mm: 200,
+    depth2Mm: 200,
+    length1Mm: 3000,
+    length2Mm: 500,
+    measuredAlong: 'top',
+    farEnd1: 'level',
+    farEnd2: 'square',
+    kerfMm: 0,
+  };
+
+  test.each([
+    [{}, 0, { sawDeg: [-45, -22.5], outsideMm: 2717.16, overallMm: 3000 }],
+    [{}, 1, { sawDeg: [-22.5, 0], outsideMm: 417.16, overallMm: 500 }],
+    [{ measuredAlong: 'bottom' }, 0, { overallMm: 3282.84 }],
+    [{ farEnd1: 'plumb' }, 0, { sawDeg: [45, -22.5], overallMm: 3200 }],
+    [{ slope1Deg: 35 }, 0, { sawDeg: [-55, -17.5] }],
+    [{ slope2Deg: -45, farEnd2: 'level' }, 1, { sawDeg: [-45, -45], outsideMm: 100 }],
+    [{ slope2Deg: -45, farEnd2: 'plumb' }, 1, { sawDeg: [-45, 45], overallMm: 700 }],
+  ])('%j gives piece %d as %j', (changes, index, expected) => {
+    expect(expectSolution(mitreSlopePieces({ ...STRINGER, ...changes })).result.pieces[index]).toMatchObject(
+      matchRounded(expected),
+    );
+  });
+
+  test.each([
+    [{ farEnd2: 'level' }, 'farEnd2: mitre.cutAlongMember'],
+    [{ length1Mm: 280 }, 'length1Mm: mitre.tooShort'],
+  ])('refuses %j', (changes, expected) => {
+    expect(listRefusals(mitreSlopePieces({ ...STRINGER, ...changes }))).toEqual([expected]);
   });
 });

@@ -17,6 +17,7 @@ export function listToolGenerators({ lengths, sizes, maxSlopeDeg, minAngleDeg })
     .tuple(generateDecimal(-maxSlopeDeg, maxSlopeDeg), fc.constantFrom('angle', 'riseAndRun'))
     .map(([angleDeg, entry]) => switchSlopeEntry(createSlope(angleDeg, 'metric'), entry));
   const members = sizes.map((sizeMm) => ({ profileId: '', sizeMm }));
+  const farEnds = fc.constantFrom('square', 'plumb', 'level');
   const measuredAt = fc.constantFrom('inside', 'centre', 'outside');
   const bendAngles = fc
     .tuple(fc.oneof(angles, fc.constantFrom(90, 180)), fc.constantFrom(1, -1))
@@ -32,6 +33,10 @@ export function listToolGenerators({ lengths, sizes, maxSlopeDeg, minAngleDeg })
     cornerDeg: angles,
     secondEnd: fc.constantFrom('same', 'square', 'other'),
     secondCornerDeg: angles,
+    length1Mm: lengths,
+    measuredAlong: fc.constantFrom('top', 'centre', 'bottom'),
+    farEnd1: farEnds,
+    farEnd2: farEnds,
     slope1: slopes,
     slope2: slopes,
     member: members,

@@ -120,6 +120,13 @@ export const tube = {
   },
   wrap: { en: 'Wrap width', nl: 'Omtrek', de: 'Umfang', fr: 'Développé', es: 'Desarrollo' },
   template: { en: 'Template', nl: 'Sjabloon', de: 'Schablone', fr: 'Gabarit', es: 'Plantilla' },
+  preview: {
+    en: 'Template, not full size',
+    nl: 'Sjabloon, niet op ware grootte',
+    de: 'Schablone, nicht 1:1',
+    fr: 'Gabarit, hors échelle 1:1',
+    es: 'Plantilla, no a tamaño real',
+  },
   pages: { en: 'Pages', nl: 'Pagina’s', de: 'Seiten', fr: 'Pages', es: 'Páginas' },
   longPoint: {
     en: 'Work point to long point',
