@@ -69,8 +69,7 @@ export function AddPiecesSheet({ pieces, ...control }: SheetControl & { pieces: 
     gradeCode: gradeCodes[profile.id] ?? createLineDefaults(profile, lastLine, formatter.units).gradeCode,
   }));
 
-  const submit = useSubmit(form, 'paid', async (details) => {
-    if (!targetState.validate()) return;
+  const addPieces = async (details: PieceDetails): Promise<void> => {
     const lines = groups.flatMap((group) =>
       group.pieces.map((piece) => createPieceLine(piece, group.gradeCode, details, formatter)),
     );
@@ -81,7 +80,8 @@ export function AddPiecesSheet({ pieces, ...control }: SheetControl & { pieces: 
       message: translate('projects.lineAdded', { line: translate('common.pieces', { count }), name: project.name }),
       action: { label: translate('projects.open'), onPress: () => router.navigate(`/project/${project.id}`) },
     });
-  });
+  };
+  const submit = useSubmit(form, 'paid', addPieces, targetState.validate);
 
   return (
     <Sheet {...control} title={translate('tools.addToProject')} isDirty={isDirty || targetState.target.newName !== ''}>

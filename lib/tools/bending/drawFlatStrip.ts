@@ -42,7 +42,7 @@ export function drawFlatStrip({ flatMm, bends, bendLinesMm }: FlatBlank, context
   for (const [index, { angleDeg }] of bends.entries()) {
     const xMm = bendLinesMm[index] ?? 0;
     sketch.addLine([createPoint(xMm, 0), createPoint(xMm, stripMm)], 'dashedLine');
-    const noteAt = offsetPoint(toCanvas(createPoint(xMm, stripMm / 2)), -10, 0);
+    const noteAt = offsetPoint(toCanvas(createPoint(xMm, stripMm / 2)), xMm < flatMm / 2 ? 10 : -10, 0);
     sketch.shapes.push(drawLabel(noteAt, formatBend(angleDeg, formatter), { rotationDeg: -90 }));
   }
   return sketch.toDrawing();

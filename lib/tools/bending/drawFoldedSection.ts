@@ -57,20 +57,35 @@ function addBendAngle(
   });
 }
 
-function addPlateDimensions(sketch: Sketch, leg: FoldedLeg, values: BendingValues, context: DrawingContext): void {
-  const { thicknessMm, insideRadiusMm } = values;
-  const insideDeg = leg.headingDeg - 90 * getOutsideSign(leg);
-  const nearFreeEdge = interpolatePoint(leg.start, leg.end, 0.2);
+function getInsideDeg(leg: FoldedLeg): number {
+  return leg.headingDeg - 90 * getOutsideSign(leg);
+}
+
+function findLargestIndex(values: number[]): number {
+  return values.indexOf(Math.max(...values));
+}
+
+/** On the longest leg, which has the most room. */
+function addPlateThickness(sketch: Sketch, legs: FoldedLeg[], { legsMm, thicknessMm }: BendingValues): void {
+  const leg = legs[findLargestIndex(legsMm)];
+  if (!leg) return;
+  const middle = interpolatePoint(leg.start, leg.end, 0.5);
   sketch.addThickness(
-    movePoint(nearFreeEdge, -thicknessMm / 2, insideDeg),
-    movePoint(nearFreeEdge, thicknessMm / 2, insideDeg),
+    movePoint(middle, -thicknessMm / 2, getInsideDeg(leg)),
+    movePoint(middle, thicknessMm / 2, getInsideDeg(leg)),
     'thicknessMm',
   );
-  if (!leg.bendAfter) return;
-  const centre = movePoint(leg.end, insideRadiusMm + thicknessMm / 2, insideDeg);
-  const bisectorDeg = insideDeg + leg.bendAfter.angleDeg / 2;
+}
+
+/** In the bend whose shorter leg is the longest. */
+function addInsideRadius(sketch: Sketch, legs: FoldedLeg[], values: BendingValues, context: DrawingContext): void {
+  const { legsMm, thicknessMm, insideRadiusMm } = values;
+  const leg = legs[findLargestIndex(legsMm.map((legMm, index) => Math.min(legMm, legsMm[index + 1] ?? 0)))];
+  if (!leg?.bendAfter) return;
+  const centre = movePoint(leg.end, insideRadiusMm + thicknessMm / 2, getInsideDeg(leg));
+  const bisectorDeg = getInsideDeg(leg) + leg.bendAfter.angleDeg / 2;
   const text = `R ${formatFineDimension(insideRadiusMm, context.formatter)}`;
-  sketch.addLeader(movePoint(centre, -insideRadiusMm, bisectorDeg), bisectorDeg, 22, { field: 'insideRadiusMm', text });
+  sketch.addLeader(movePoint(centre, -insideRadiusMm, bisectorDeg), bisectorDeg, 20, { field: 'insideRadiusMm', text });
 }
 
 export function drawFoldedSection(values: BendingValues, { bends }: FlatBlank, context: DrawingContext): Drawing {
@@ -92,6 +107,7 @@ export function drawFoldedSection(values: BendingValues, { bends }: FlatBlank, c
     const field = `bendAnglesDeg.${index}`;
     if (isDimensioned(field)) addBendAngle(sketch, leg, values, field);
   }
-  if (legs[0]) addPlateDimensions(sketch, legs[0], values, context);
+  addInsideRadius(sketch, legs, values, context);
+  addPlateThickness(sketch, legs, values);
   return sketch.toDrawing();
 }

@@ -1,14 +1,15 @@
 import type { MitredPiece } from '../../calc';
 import { type Drawing, drawLabelBeside, offsetPoint } from '../../drawing';
-import type { Point } from '../../geometry';
+import { type Point, TOLERANCE_MM } from '../../geometry';
 import { formatDimension } from '../formatFigures';
 import { createPoint, Sketch } from '../sketch';
 import type { DrawingContext } from '../tool';
 import type { MitreValues } from './mitreValues';
 
-export const PIECE_DRAWING_HEIGHT_PX = 140;
+export const PIECE_DRAWING_HEIGHT_PX = 150;
 
 const MARGINS_PX = { left: 54, right: 54, top: 50, bottom: 40 };
+const OPPOSED_CUT_MARGINS_PX = { ...MARGINS_PX, top: 40, bottom: 66 };
 /** A longer piece is drawn with a break, so that its ends stay large enough to read. */
 const MAX_STRAIGHT_DEPTHS = 3.5;
 const BREAK_WIDTH_DEPTHS = 0.14;
@@ -38,6 +39,12 @@ function addSawAngle(sketch: Sketch, { outer, inner, sawDeg, isLeft, field }: Pi
   sketch.shapes.push(drawLabelBeside(offsetPoint(valueAt, -15, Math.PI / 2), isLeft ? Math.PI : 0, caption, 'muted'));
 }
 
+function addOverallDimension(sketch: Sketch, left: PieceEnd, right: PieceEnd, text: string): void {
+  const start = createPoint(Math.min(left.outer.xMm, left.inner.xMm), 0);
+  const end = createPoint(Math.max(right.outer.xMm, right.inner.xMm), 0);
+  sketch.addDimension(start, end, -44, { text });
+}
+
 /** One piece with its outside edge down. With `form`, the fields of a single piece light up their dimensions. */
 export function drawPiece(piece: MitredPiece, depthMm: number, context: DrawingContext, form?: MitreValues): Drawing {
   const [leftSetbackMm, rightSetbackMm] = piece.setbackMm;
@@ -60,7 +67,13 @@ export function drawPiece(piece: MitredPiece, depthMm: number, context: DrawingC
     field: form?.secondEnd === 'same' ? 'cornerDeg' : 'secondCornerDeg',
   };
 
-  const sketch = new Sketch(context, [left.outer, left.inner, right.outer, right.inner], MARGINS_PX);
+  // The long points are then on different edges, so the overall length needs a dimension of its own.
+  const hasOpposedCuts = piece.overallMm > Math.max(piece.outsideMm, piece.insideMm) + TOLERANCE_MM;
+  const sketch = new Sketch(
+    context,
+    [left.outer, left.inner, right.outer, right.inner],
+    hasOpposedCuts ? OPPOSED_CUT_MARGINS_PX : MARGINS_PX,
+  );
   if (drawnStraightMm < straightMm) {
     const breakMm = straightStartMm + 0.6 * drawnStraightMm;
     sketch.addPolygon([left.inner, left.outer, ...listBreakPoints(breakMm, depthMm)]);
@@ -75,6 +88,7 @@ export function drawPiece(piece: MitredPiece, depthMm: number, context: DrawingC
   });
   sketch.addDimension(left.outer, right.outer, -18, annotateLength(piece.outsideMm, 'outside'));
   sketch.addDimension(left.inner, right.inner, 18, annotateLength(piece.insideMm, 'inside'));
+  if (hasOpposedCuts) addOverallDimension(sketch, left, right, formatDimension(piece.overallMm, context.formatter));
   if (form?.measuredAt === 'centre') {
     const start = createPoint(leftSetbackMm / 2, depthMm / 2);
     const end = createPoint(drawnOutsideMm - rightSetbackMm / 2, depthMm / 2);
