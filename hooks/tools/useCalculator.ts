@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useLocale, useSettings } from '@/contexts/SettingsContext';
 import { useStore } from '@/contexts/StoreContext';
 import { formatIssue } from '@/lib/calc';
@@ -13,9 +13,10 @@ import {
   updateToolMemory,
 } from '@/lib/tools';
 
-export type FieldBinding = { label: string; error?: string; onFocus: () => void; onBlur: () => void };
+type FocusBinding = { onFocus: () => void; onBlur: () => void };
+type FieldBinding = FocusBinding & { label: string; error?: string };
 export type ValueBinding<Value> = FieldBinding & { value: Value; onChange: (value: Value) => void };
-export type NumberBinding = { value: number; emptyValue: number; onChange: (value: number | null) => void };
+type NumberBinding = { value: number; emptyValue: number; onChange: (value: number | null) => void };
 
 type FieldName<Values> = keyof Values & string;
 type NumberFieldName<Values> = {
@@ -34,8 +35,9 @@ export type Calculator<Values, Result = unknown> = Evaluation<Result> & {
   hasUnsavedChanges: boolean;
   setSaved: (saved: SavedCalculation<Values>) => void;
   changeValues: (changes: Partial<Values>) => void;
-  /** For an item of a list, such as "legsMm.2". */
-  bindField: (field: string) => FieldBinding;
+  /** These two also take an item of a list, such as "legsMm.2". The identity of `bindFocus` is stable. */
+  bindFocus: (field: string) => FocusBinding;
+  findError: (field: string) => string | undefined;
   bindValue: <Name extends FieldName<Values>>(name: Name) => ValueBinding<Values[Name]>;
   bindNumber: (name: NumberFieldName<Values>) => FieldBinding & NumberBinding;
 };
@@ -67,15 +69,22 @@ export function useCalculator<Values, Result>(
     // A failed write costs only the next visit's starting values, so it must not interrupt typing.
     if (!session.opened) updateToolMemory(store, tool, settings.units, changes).catch(console.warn);
   };
-  const bindField = (field: string): FieldBinding => {
-    const issue = calculation.ok ? undefined : calculation.issues.find((candidate) => candidate.field === field);
-    return {
-      label: formatFieldLabel(tool, field, translate),
-      error: issue && formatIssue(issue, formatter, translate),
+  const bindFocus = useCallback(
+    (field: string): FocusBinding => ({
       onFocus: () => setActiveField(field),
       onBlur: () => setActiveField((current) => (current === field ? undefined : current)),
-    };
+    }),
+    [],
+  );
+  const findError = (field: string): string | undefined => {
+    const issue = calculation.ok ? undefined : calculation.issues.find((candidate) => candidate.field === field);
+    return issue && formatIssue(issue, formatter, translate);
   };
+  const bindField = (field: string): FieldBinding => ({
+    label: formatFieldLabel(tool, field, translate),
+    error: findError(field),
+    ...bindFocus(field),
+  });
   const changeValue = (name: FieldName<Values>, value: unknown): void =>
     changeValues({ [name]: value } as Partial<Values>);
 
@@ -90,7 +99,8 @@ export function useCalculator<Values, Result>(
     hasUnsavedChanges: session.opened !== undefined && saved?.values !== values,
     setSaved,
     changeValues,
-    bindField,
+    bindFocus,
+    findError,
     bindValue: (name) => ({ ...bindField(name), value: values[name], onChange: (value) => changeValue(name, value) }),
     bindNumber: (name) => ({
       ...bindField(name),

@@ -1,35 +1,41 @@
-import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { decodePDFRawStream, PDFDocument } from '@cantoo/pdf-lib';
+import { Matrix } from '@flatten-js/core';
 
 const MM_PER_POINT = 25.4 / 72;
-/** In pdf.js path data, a move or a line is its operator code followed by x and y. */
-const NUMBERS_PER_VERTEX = 3;
 
-/** Reads a PDF with pdf.js: the size of each page and its stroked polylines, in millimetres on paper. */
-export async function readPdfPolylines(bytes: Uint8Array) {
-  const { OPS, Util } = await getResolvedPDFJS();
-  const document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
-  const pages = [];
-  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
-    const page = await document.getPage(pageNumber);
-    const { fnArray, argsArray } = await page.getOperatorList();
-    const matrices = [[MM_PER_POINT, 0, 0, MM_PER_POINT, 0, 0]];
-    const polylines = [];
-    for (const [index, operator] of fnArray.entries()) {
-      const operands = argsArray[index];
-      if (operator === OPS.save) matrices.push(matrices.at(-1));
-      if (operator === OPS.restore) matrices.pop();
-      if (operator === OPS.transform) matrices.push(Util.transform(matrices.pop(), operands));
-      if (operator === OPS.constructPath && operands[0] === OPS.stroke)
-        polylines.push(transformPath(operands[1][0], matrices.at(-1)));
-    }
-    pages.push({ widthMm: page.view[2] * MM_PER_POINT, heightMm: page.view[3] * MM_PER_POINT, polylines });
-  }
-  return pages;
+/** One operator per line, as pdf-lib writes them. */
+function readContentLines(page) {
+  const streams = page.node
+    .Contents()
+    .asArray()
+    .map((reference) => page.doc.context.lookup(reference));
+  return streams.flatMap((stream) => Buffer.from(decodePDFRawStream(stream).decode()).toString('latin1').split('\n'));
 }
 
-function transformPath(pathData, [scaleX, skewY, skewX, scaleY, translateX, translateY]) {
-  return Array.from({ length: pathData.length / NUMBERS_PER_VERTEX }, (_, index) => {
-    const [, x, y] = pathData.slice(index * NUMBERS_PER_VERTEX, (index + 1) * NUMBERS_PER_VERTEX);
-    return { xMm: scaleX * x + skewX * y + translateX, yMm: skewY * x + scaleY * y + translateY };
-  });
+function listPolylines(page) {
+  const matrices = [new Matrix().scale(MM_PER_POINT, MM_PER_POINT)];
+  const polylines = [];
+  for (const line of readContentLines(page)) {
+    const tokens = line.split(' ');
+    const [operator, operands] = [tokens.at(-1), tokens.slice(0, -1).map(Number)];
+    if (operator === 'q') matrices.push(matrices.at(-1));
+    if (operator === 'Q') matrices.pop();
+    if (operator === 'cm') matrices.push(matrices.pop().multiply(new Matrix(...operands)));
+    if (operator === 'm') polylines.push([]);
+    if (operator === 'm' || operator === 'l') {
+      const [xMm, yMm] = matrices.at(-1).transform(operands);
+      polylines.at(-1).push({ xMm, yMm });
+    }
+  }
+  return polylines;
+}
+
+/** The size of each page of a vector PDF and its polylines, in millimetres on paper. */
+export async function readPdfPolylines(bytes: Uint8Array) {
+  const document = await PDFDocument.load(bytes);
+  return document.getPages().map((page) => ({
+    widthMm: page.getWidth() * MM_PER_POINT,
+    heightMm: page.getHeight() * MM_PER_POINT,
+    polylines: listPolylines(page),
+  }));
 }
