@@ -11,6 +11,7 @@ import type { SavedPlate } from '@/lib/plates';
 import type { Line, ProjectContents } from '@/lib/projects';
 import { ProjectPlateRow } from '../plates/ProjectPlateRow';
 import { ProjectRequests } from '../requests/ProjectRequests';
+import { OpenScansRow } from '../scan/OpenScansRow';
 import { Button, EmptyState, IconButton, ListHeading, ListRow, Screen, SPACE, Text, VirtualList } from '../ui';
 import { EditLineSheet } from './EditLineSheet';
 import { LineRow } from './LineRow';
@@ -57,6 +58,7 @@ export function ProjectScreen({ contents }: { contents: ProjectContents }): Reac
         ListHeaderComponent={
           <>
             <ProjectActions contents={contents} />
+            <OpenScansRow targetId={project.id} />
             {contents.totals.pieceCount > 0 ? (
               <ListRow
                 icon={Sigma}

@@ -39,6 +39,10 @@ export function createCanvasGesture(
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(() => sketching?.endDrag('cancelled'))
-    .onChange(({ scaleChange, focalX, focalY }) => camera.zoomBy(scaleChange, { xPx: focalX, yPx: focalY }));
+    // Touches are relative to the view on every platform; the event's own focal point is not.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (first && second) camera.recordPinchFocus({ xPx: (first.x + second.x) / 2, yPx: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => camera.pinchBy(scaleChange));
   return Gesture.Race(tap, Gesture.Simultaneous(drag, twoFingerPan, pinch));
 }

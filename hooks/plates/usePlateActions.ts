@@ -19,6 +19,7 @@ import {
   savePlate,
 } from '@/lib/plates';
 import type { ProjectTarget } from '@/lib/projects';
+import { useAccessGuard } from '../useAccessGuard';
 import { type Action, useAction } from '../useAction';
 import { useSubmit } from '../useSubmit';
 
@@ -41,6 +42,7 @@ export function usePlateActions(draft: PlateDraft, openedPlate: SavedPlate | nul
   const services = useServices();
   const { translate, formatter } = useLocale();
   const { showToast } = useToast();
+  const checkAccess = useAccessGuard('paid');
   const [saved, setSaved] = useState({ plate: openedPlate, draft });
   // Known before the first save, so that a double tap cannot create two plates.
   const [plateId] = useState(() => openedPlate?.id ?? store.createId());
@@ -65,8 +67,10 @@ export function usePlateActions(draft: PlateDraft, openedPlate: SavedPlate | nul
     onDone();
   };
 
-  const save = useAction('paid', (target: ProjectTarget | undefined) =>
+  // As in useSubmit, the paywall comes after validation.
+  const save = useAction('free', (target: ProjectTarget | undefined) =>
     form.handleSubmit(async (details) => {
+      await checkAccess();
       await writePlate(details, target);
       showToast({ message: translate('plates.saved', { name: details.name }) });
     })(),

@@ -47,12 +47,18 @@ export function createBoundary(contour: Contour): Boundary {
   };
 }
 
-function measureShapeGapMm(shape: EdgeShape | Flatten.Point, bounds: Bounds, { edges }: Boundary): number {
-  const candidates = edges
-    .map((edge) => ({ edge, lowerLimitMm: measureBoundsGapMm(bounds, edge.bounds) }))
+/** Measures the pairs in order of their bounds' gap, and stops when no remaining pair can be nearer. */
+function measureShapesGapMm(
+  shapes: { shape: EdgeShape | Flatten.Point; bounds: Bounds }[],
+  edges: BoundaryEdge[],
+): number {
+  const pairs = shapes
+    .flatMap(({ shape, bounds }) =>
+      edges.map((edge) => ({ shape, edge, lowerLimitMm: measureBoundsGapMm(bounds, edge.bounds) })),
+    )
     .sort((first, second) => first.lowerLimitMm - second.lowerLimitMm);
   let gapMm = Infinity;
-  for (const { edge, lowerLimitMm } of candidates) {
+  for (const { shape, edge, lowerLimitMm } of pairs) {
     if (lowerLimitMm >= gapMm) break;
     gapMm = Math.min(gapMm, shape.distanceTo(edge.shape)[0]);
   }
@@ -62,7 +68,7 @@ function measureShapeGapMm(shape: EdgeShape | Flatten.Point, bounds: Bounds, { e
 /** The distance from `point` to the boundary: positive inside, negative outside. */
 export function measureDepthMm(point: Point, boundary: Boundary): number {
   const bounds = { minXMm: point.xMm, minYMm: point.yMm, maxXMm: point.xMm, maxYMm: point.yMm };
-  const distanceMm = measureShapeGapMm(toFlattenPoint(point), bounds, boundary);
+  const distanceMm = measureShapesGapMm([{ shape: toFlattenPoint(point), bounds }], boundary.edges);
   return boundary.containsPoint(point) ? distanceMm : -distanceMm;
 }
 
@@ -70,9 +76,9 @@ export function listEdgeDistancesMm(point: Point, { edges }: Boundary): number[]
   return edges.map(({ shape }) => toFlattenPoint(point).distanceTo(shape)[0]);
 }
 
-/** The distance from each edge of `first` to the nearest edge of `second`; 0 where they touch or cross. */
-export function listEdgeGapsMm(first: Boundary, second: Boundary): number[] {
-  return first.edges.map(({ shape, bounds }) => measureShapeGapMm(shape, bounds, second));
+/** The least distance between two boundaries; 0 if they touch or cross. */
+export function measureGapMm(first: Pick<Boundary, 'edges'>, second: Boundary): number {
+  return measureShapesGapMm(first.edges, second.edges);
 }
 
 /** False if the contour crosses or touches itself, or encloses no area. */

@@ -75,3 +75,15 @@ export function createCircle(diameterMm: number, center: Point = ORIGIN): Contou
     { xMm: center.xMm - diameterMm / 2, yMm: center.yMm, bulge: 1 },
   ];
 }
+
+/** Two half circles joined by horizontal lines. `lengthMm` is overall. */
+export function createObround(lengthMm: number, widthMm: number, center: Point): Contour {
+  const [leftMm, rightMm] = [center.xMm - (lengthMm - widthMm) / 2, center.xMm + (lengthMm - widthMm) / 2];
+  const [bottomMm, topMm] = [center.yMm - widthMm / 2, center.yMm + widthMm / 2];
+  return removeRepeatedPoints([
+    { xMm: leftMm, yMm: bottomMm, bulge: 0 },
+    { xMm: rightMm, yMm: bottomMm, bulge: 1 },
+    { xMm: rightMm, yMm: topMm, bulge: 0 },
+    { xMm: leftMm, yMm: topMm, bulge: 1 },
+  ]);
+}

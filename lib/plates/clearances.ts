@@ -1,6 +1,6 @@
 import type { Issue } from '../calc/calculation';
-import { TOLERANCE_MM, visitNearPairs } from '../geometry';
-import { type Boundary, createBoundary, listEdgeGapsMm } from '../geometry/boundary';
+import { measureBoundsGapMm, TOLERANCE_MM, visitNearPairs } from '../geometry';
+import { type Boundary, createBoundary, measureGapMm } from '../geometry/boundary';
 import type { Cut } from './cuts';
 import { createFeatureIssue } from './issues';
 import type { PlateLayout } from './layout';
@@ -21,10 +21,15 @@ function isBelow(valueMm: number, limitMm: number): boolean {
   return valueMm < limitMm - TOLERANCE_MM;
 }
 
-/** The distance to the nearest straight edge of the outline that the notch does not open onto. */
-function measureNotchWebMm(notch: Cut, outline: Boundary): number {
-  const gapsMm = listEdgeGapsMm(outline, createBoundary(notch.contour));
-  return Math.min(...gapsMm.filter((gapMm, index) => gapMm > TOLERANCE_MM && outline.contour[index]?.bulge === 0));
+/** The distance to the nearest straight edge within `rangeMm` that the notch does not open onto. */
+function measureNotchWebMm(notch: Cut, outline: Boundary, rangeMm: number): number {
+  const boundary = createBoundary(notch.contour);
+  const gapsMm = outline.edges
+    .filter(
+      ({ index, bounds }) => outline.contour[index]?.bulge === 0 && measureBoundsGapMm(bounds, notch.bounds) <= rangeMm,
+    )
+    .map((edge) => measureGapMm({ edges: [edge] }, boundary));
+  return Math.min(...gapsMm.filter((gapMm) => gapMm > TOLERANCE_MM));
 }
 
 function measureFeatureWebs(layout: PlateLayout): FeatureWebs[] {
@@ -33,7 +38,7 @@ function measureFeatureWebs(layout: PlateLayout): FeatureWebs[] {
   const getWebs = (cut: Cut): FeatureWebs => featureWebs[cut.featureIndex] as FeatureWebs;
   const outline = createBoundary(layout.outline);
   for (const cut of cuts) getWebs(cut).edgeMm = Math.min(getWebs(cut).edgeMm, measureEdgeWebMm(cut, outline));
-  for (const notch of notches) getWebs(notch).edgeMm = measureNotchWebMm(notch, outline);
+  for (const notch of notches) getWebs(notch).edgeMm = measureNotchWebMm(notch, outline, geometry.thicknessMm);
   visitNearPairs(cuts, geometry.thicknessMm, (first, second) => {
     const firstWebs = getWebs(first);
     const secondWebs = getWebs(second);

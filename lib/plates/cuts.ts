@@ -2,6 +2,7 @@ import {
   type Bounds,
   type Contour,
   createCircle,
+  createObround,
   createPolygon,
   createRectangle,
   getBoundsCenter,
@@ -69,7 +70,7 @@ export function createContourCut(contour: Contour, featureIndex: number): Cut {
 export function listFeatureCuts(feature: Exclude<Feature, Notch>, featureIndex: number, plateBounds: Bounds): Cut[] {
   switch (feature.type) {
     case 'slot': {
-      const contour = createRectangle(feature.overallLengthMm, feature.widthMm, feature.widthMm / 2, feature);
+      const contour = createObround(feature.overallLengthMm, feature.widthMm, feature);
       return [createContourCut(rotateContour(contour, feature, toRadians(feature.angleDeg)), featureIndex)];
     }
     case 'cutout': {

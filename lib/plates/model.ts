@@ -7,7 +7,7 @@ export const PLATE_LIMITS = {
   maxThicknessMm: 300,
   /** Each hole of a pattern counts. */
   maxCutCount: 1000,
-  maxNotchCount: 50,
+  maxNotchCount: 20,
   minCornerCount: 3,
   maxCornerCount: 100,
   maxNameLength: 80,

@@ -1,6 +1,6 @@
 // A web is the steel between two contours. A negative web is the depth by which they overlap.
 import { flattenContour, getCyclicItem, measureDistanceMm, type Point, TOLERANCE_MM, toRadians } from '../geometry';
-import { type Boundary, createBoundary, listEdgeGapsMm, measureDepthMm } from '../geometry/boundary';
+import { type Boundary, createBoundary, measureDepthMm, measureGapMm } from '../geometry/boundary';
 import type { Cut } from './cuts';
 
 /** The resolution of an overlap's reported depth. Whether contours overlap is computed exactly. */
@@ -12,7 +12,7 @@ const SAMPLE_DIRECTIONS_RAD = Array.from({ length: 360 / SAMPLE_STEP_DEG }, (_, 
 export function measureEdgeWebMm(cut: Cut, outline: Boundary): number {
   if (cut.diameterMm !== undefined) return measureDepthMm(cut.center, outline) - cut.diameterMm / 2;
   const boundary = createBoundary(cut.contour);
-  const gapMm = Math.min(...listEdgeGapsMm(boundary, outline));
+  const gapMm = measureGapMm(boundary, outline);
   if (gapMm > TOLERANCE_MM && outline.containsPoint(getCyclicItem(cut.contour, 0))) return gapMm;
   const cutDepthsMm = flattenContour(cut.contour, SAMPLE_STEP_DEG).map((point) => measureDepthMm(point, outline));
   // An inside corner of the outline can enter the cut between two of its points.
@@ -46,7 +46,7 @@ export function measureWebBetweenMm(first: Cut, second: Cut): number {
   }
   if (second.diameterMm !== undefined) return measureWebBetweenMm(second, first);
   const [firstBoundary, secondBoundary] = [createBoundary(first.contour), createBoundary(second.contour)];
-  const gapMm = Math.min(...listEdgeGapsMm(firstBoundary, secondBoundary));
+  const gapMm = measureGapMm(firstBoundary, secondBoundary);
   const areDisjoint =
     gapMm > TOLERANCE_MM &&
     !firstBoundary.containsPoint(getCyclicItem(second.contour, 0)) &&

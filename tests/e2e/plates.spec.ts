@@ -1,7 +1,7 @@
 import { readDxf } from '../support/dxf';
 import { createPolygonOutline } from '../support/plates';
 import { createEllipsePath } from '../support/strokes';
-import { setDay } from './support/billing';
+import { PAYWALL_TITLE, setDay } from './support/billing';
 import { takeOutboxEntry } from './support/outbox';
 import { addFeature, createCanvasStroke, drawWithFinger, locateOnPlate, tapPlate } from './support/plates';
 import { expect, test } from './support/test';
@@ -167,5 +167,5 @@ test('after the trial a plate can be edited, but its DXF opens the paywall', asy
   await expect(app.getByTestId('plate-mass')).toHaveText('9.42 kg');
   await app.press('Export DXF');
   await app.press('Share DXF');
-  await expect(app.getByTestId('paywall')).toBeVisible();
+  await expect(app.getText(PAYWALL_TITLE)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import DxfParser from 'dxf-parser';
 
-const CHORDS_PER_ARC = 2000;
+const CHORDS_PER_MM = 2;
 
 /** Follows the DXF definition of a bulge, independently of lib/geometry. */
 function flattenSegment(start, end) {
@@ -8,8 +8,9 @@ function flattenSegment(start, end) {
   const sweep = 4 * Math.atan(start.bulge);
   const chordLength = Math.hypot(end.x - start.x, end.y - start.y);
   const chordAngle = Math.atan2(end.y - start.y, end.x - start.x);
-  return Array.from({ length: CHORDS_PER_ARC }, (_, index) => {
-    const partialSweep = (sweep * index) / CHORDS_PER_ARC;
+  const chordCount = Math.max(200, Math.ceil(CHORDS_PER_MM * chordLength * Math.abs(sweep)));
+  return Array.from({ length: chordCount }, (_, index) => {
+    const partialSweep = (sweep * index) / chordCount;
     const length = (chordLength * Math.sin(partialSweep / 2)) / Math.sin(sweep / 2);
     const angle = chordAngle - (sweep - partialSweep) / 2;
     return { x: start.x + length * Math.cos(angle), y: start.y + length * Math.sin(angle) };

@@ -161,7 +161,7 @@ describe('input', () => {
     [{ features: [createSlot(150, 100, { overallLengthMm: 15 })] }, 'features.0.overallLengthMm atLeast min=20'],
     [{ features: [createHoleGrid({ rowCount: 1.5 })] }, 'features.0.rowCount wholeRange min=1 max=1000'],
     [{ features: [createHoleGrid({ rowCount: 1000, columnCount: 1000 })] }, 'features tooManyCuts max=1000'],
-    [{ features: Array(51).fill(createNotch()) }, 'features tooManyNotches max=50'],
+    [{ features: Array(21).fill(createNotch()) }, 'features tooManyNotches max=20'],
   ])('invalid input %# is refused with its cause', (overrides, expected) => {
     expect(listIssues([], overrides)).toEqual([expected]);
   });

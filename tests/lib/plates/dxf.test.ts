@@ -80,7 +80,7 @@ test('a random valid plate has the same area and bounds after export and parsing
     fc.pre(calculation.ok);
     const { minXMm, minYMm, maxXMm, maxYMm } = measureBounds(inspectPlate(plate).layout.outline);
     const { netArea, bounds } = readDxf(plateToDxf(plate));
-    // readDxf replaces arcs with chords, which loses up to 0.3 mm² on the largest disc.
+    // readDxf replaces arcs with chords, which loses a fraction of 1 mm².
     expect(netArea).toBeCloseTo(calculation.result.netAreaMm2, 0);
     expect(bounds).toEqual([minXMm, minYMm, maxXMm, maxYMm].map((valueMm) => expect.closeTo(valueMm, 3)));
   });
