@@ -17,10 +17,12 @@ export function useRequestMenu(request: SupplierRequest): () => void {
   const showMenu = useShowMenu();
   const { translate } = useLocale();
   const { showToast } = useToast();
-  const copyText = useAction('free', async (text: string) => {
+  const copyText = async (text: string): Promise<void> => {
     await setStringAsync(text);
     showToast({ message: translate('requests.copied') });
-  });
+  };
+  const copyAddress = useAction('free', () => copyText(request.supplier.email));
+  const copyMessage = useAction('paid', () => copyText(createRequestMessage(request).body));
   const deletion = useAction('free', async () => {
     const isConfirmed = await confirm({
       title: translate('projects.deleteTitle', { name: request.reference }),
@@ -34,11 +36,11 @@ export function useRequestMenu(request: SupplierRequest): () => void {
   });
   return () =>
     showMenu(request.reference, [
-      { icon: AtSign, label: translate('requests.copyAddress'), onPress: () => copyText.run(request.supplier.email) },
+      { icon: AtSign, label: translate('requests.copyAddress'), onPress: copyAddress.run },
       {
         icon: Copy,
         label: translate('requests.copyMessage'),
-        onPress: () => copyText.run(createRequestMessage(request).body),
+        onPress: copyMessage.run,
       },
       { icon: Trash, label: translate('common.delete'), onPress: deletion.run },
     ]);

@@ -41,3 +41,18 @@ test('a merchant is found in the guide, and copying it asks for an e-mail addres
   await app.press('Save');
   await expect(app.getByTestId('merchant-row')).toContainText('In my suppliers');
 });
+
+test("an online price hands over the plate's DXF and then opens the merchant's site", async ({ app }) => {
+  await app.open('/plates');
+  await app.loadSampleWorkshop();
+  await app.getText('Pipe flange').click();
+  await app.press('Export DXF');
+  await app.press('Save and ask for a price');
+  await app.press(/^Get a price online/);
+  await app.answerDialog(/^Fractory/);
+  expect(await takeOutboxEntry(app)).toMatchObject({
+    kind: 'share',
+    files: [{ name: expect.stringMatching(/^Pipe-flange.*\.dxf$/) }],
+  });
+  expect(await takeOutboxEntry(app)).toMatchObject({ kind: 'link', recipient: 'https://fractory.com' });
+});

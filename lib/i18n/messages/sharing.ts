@@ -8,7 +8,6 @@ export const sharing = {
     fr: 'Créé avec Stalo',
     es: 'Hecho con Stalo',
   },
-  share: { en: 'Share', nl: 'Delen', de: 'Teilen', fr: 'Partager', es: 'Compartir' },
   sharePdf: {
     en: 'Share as PDF',
     nl: 'Delen als pdf',
