@@ -8,14 +8,17 @@ type TablePart = 'header' | 'body' | 'totals';
 type PreviewColumn = { flex: number; isNumeric?: boolean };
 export type TableRowItem = { kind: 'tableRow'; part: TablePart; cells: TableCell[]; columns: PreviewColumn[] };
 
+/** The screen's digits are wider than the document's. */
+const DIGIT_WIDTH_SCALE = 1.2;
 const MAX_TEXT_COLUMN_WIDTH_PX = 150;
 const MIN_FULL_TABLE_WIDTH = 680;
 
 export function listTableRowItems(table: TableBlock): TableRowItem[] {
-  const columns = estimateColumnWidths(table).map(({ minPx, maxPx }, index) => ({
-    flex: Math.max(minPx, Math.min(maxPx, MAX_TEXT_COLUMN_WIDTH_PX, 2 * minPx)) + SPACE.sm,
-    isNumeric: table.columns[index]?.isNumeric,
-  }));
+  const columns = estimateColumnWidths(table).map(({ minPx, maxPx }, index) => {
+    const isNumeric = table.columns[index]?.isNumeric;
+    const widthPx = isNumeric ? DIGIT_WIDTH_SCALE * minPx : Math.min(maxPx, MAX_TEXT_COLUMN_WIDTH_PX, 2 * minPx);
+    return { flex: widthPx + SPACE.sm, isNumeric };
+  });
   const createItem = (part: TablePart, cells: TableCell[]): TableRowItem => ({
     kind: 'tableRow',
     part,

@@ -20,15 +20,18 @@ export function ComposerPreview({ source, content, onEdit }: ComposerPreviewProp
   const isSaved = useRef(false);
   // Until the request is stored, Back returns to the form.
   usePreventRemove(true, ({ data }) => (isSaved.current ? navigation.dispatch(data.action) : onEdit()));
+  const openRequest = (requestId: string): void => {
+    // The user may have left while the PDF was being made.
+    if (!navigation.isFocused()) return;
+    if (requestId === source.origin?.request.id) router.dismissTo(`/request/${requestId}`);
+    else router.replace(`/request/${requestId}`);
+  };
   const send = useAction('paid', async () => {
     if (isSaved.current) return;
     const request = await saveComposedRequest(store, source, content);
     isSaved.current = true;
     // If the PDF or the mail fails, the draft's own screen offers to send it again.
-    await sendRequest(request).finally(() => {
-      if (request.id === source.origin?.request.id) router.dismissTo(`/request/${request.id}`);
-      else router.replace(`/request/${request.id}`);
-    });
+    await sendRequest(request).finally(() => openRequest(request.id));
   });
   return (
     <Screen
