@@ -10,7 +10,7 @@ import { Button } from '../ui';
 import { AddPiecesSheet } from './AddPiecesSheet';
 
 type AddToProjectButtonProps = {
-  /** Undefined while the input is refused. */
+  /** Undefined while the input is rejected. */
   pieces: Piece[] | undefined;
   /** The members that the pieces are cut from. */
   members: ValueBinding<Member>[];

@@ -9,7 +9,7 @@ import { Banner, Card, SPACE, Tag, useIsWide } from '../ui';
 
 const HEIGHT_PX = { narrow: 230, wide: 340 };
 
-/** The live drawing. The reason for a refusal takes the same room, so the form below does not jump while the user types. */
+/** The live drawing. The reason for a validation failure takes the same space, so the form below does not jump while the user types. */
 export function ToolOverview<Values>({ calculator }: { calculator: Calculator<Values> }): ReactElement {
   const { tool, calculation, report, activeField } = calculator;
   const locale = useLocale();
@@ -34,7 +34,7 @@ export function ToolOverview<Values>({ calculator }: { calculator: Calculator<Va
         </View>
       ) : null}
       {issue ? (
-        <View style={[styles.refusal, { minHeight: heightPx }]}>
+        <View style={[styles.failure, { minHeight: heightPx }]}>
           <Banner
             testID="calculation-error"
             tone="error"
@@ -50,6 +50,6 @@ export function ToolOverview<Values>({ calculator }: { calculator: Calculator<Va
 }
 
 const styles = StyleSheet.create({
-  refusal: { justifyContent: 'center', padding: SPACE.lg },
+  failure: { justifyContent: 'center', padding: SPACE.lg },
   warningTag: { position: 'absolute', top: SPACE.xs, left: SPACE.xs },
 });

@@ -36,7 +36,7 @@ export function ToolScreen<Values>({
   const isWide = useIsWide();
   const saveSheet = useSheet();
   const sharePdf = useShareCalculation(calculator);
-  // A long table must not hold up the answer and the drawing.
+  // A long table must not delay the answer and the drawing.
   const sections = useDeferredValue(report?.sections);
   useLeaveGuard(calculator.hasUnsavedChanges);
 

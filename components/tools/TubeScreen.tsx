@@ -33,17 +33,17 @@ type RoundProfileFieldProps = TubeProps & {
 
 function RoundProfileField({ calculator, tube, createValues }: RoundProfileFieldProps): ReactElement {
   const { translate } = useLocale();
-  const [isRefused, setIsRefused] = useState(false);
+  const [isRejected, setIsRejected] = useState(false);
   const applyProfile = (profile: Profile): void => {
     const changes = createValues(profile);
-    setIsRefused(!changes);
+    setIsRejected(!changes);
     if (changes) calculator.changeValues(changes);
   };
   return (
     <ProfileField
       label={translate(`tube.${tube}`)}
       value={findTubeProfiles(calculator.values)[tube]}
-      error={isRefused ? translate('tube.notRound') : undefined}
+      error={isRejected ? translate('tube.notRound') : undefined}
       onChange={applyProfile}
     />
   );

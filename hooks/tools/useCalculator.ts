@@ -26,7 +26,7 @@ type NumberFieldName<Values> = {
 export type Calculator<Values, Result = unknown> = Evaluation<Result> & {
   tool: Tool<Values, Result>;
   values: Values;
-  /** Undefined while the input is refused. */
+  /** Undefined while the input is rejected. */
   result: Result | undefined;
   activeField: string | undefined;
   lastSlope: Slope | null;

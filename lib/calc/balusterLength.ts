@@ -1,6 +1,6 @@
 import { TOLERANCE_MM } from '../geometry/contour';
 import type { Step } from './calculation';
-import { type Refusal, refuseInput, toLength } from './inputRules';
+import { type ValidationFailure, rejectInput, toLength } from './inputRules';
 import type { SpacingInput } from './spacingInput';
 import { cosDeg, tanDeg } from './trigonometry';
 
@@ -39,17 +39,19 @@ function measureClearHeight(
 }
 
 /** `cut` is undefined if the input has no height. */
-export function measureBaluster(input: SpacingInput): { ok: true; cut?: BalusterCut; steps: Step[] } | Refusal {
+export function measureBaluster(
+  input: SpacingInput,
+): { ok: true; cut?: BalusterCut; steps: Step[] } | ValidationFailure {
   const { heightMm, balusterWidthMm } = input;
   if (heightMm === undefined) return { ok: true, steps: [] };
   if (input.heightMeasured === 'plumbOverall' && input.railDepthsSumMm === undefined) {
-    return refuseInput('railDepthsSumMm', 'field.empty');
+    return rejectInput('railDepthsSumMm', 'field.empty');
   }
 
   const slopeDeg = input.kind === 'sloped' ? Math.abs(input.slopeDeg) : 0;
   const { clearMm, steps } = measureClearHeight(input, heightMm, slopeDeg);
   if (clearMm <= TOLERANCE_MM)
-    return refuseInput('heightMm', 'spacing.railsFillHeight', { min: toLength(heightMm - clearMm) });
+    return rejectInput('heightMm', 'spacing.railsFillHeight', { min: toLength(heightMm - clearMm) });
 
   const balusterOverallMm = clearMm + balusterWidthMm * tanDeg(slopeDeg);
   const overallStep: Step = {

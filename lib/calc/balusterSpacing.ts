@@ -1,7 +1,7 @@
 import { TOLERANCE_MM } from '../geometry/contour';
 import { type BalusterCut, measureBaluster } from './balusterLength';
 import { type Calculation, GEOMETRY_SOURCE, type Issue, type Step } from './calculation';
-import { refuseInput } from './inputRules';
+import { rejectInput } from './inputRules';
 import { type SpacingInput, validateSpacingInput } from './spacingInput';
 import { type Arc, measureOpening } from './spacingOpening';
 
@@ -54,8 +54,8 @@ function listSpacingSteps({ balusterWidthMm, maxGapMm }: SpacingInput, { count, 
 
 /** The fewest balusters that keep every gap equal and at most `maxGapMm`. */
 export function balusterSpacing(input: SpacingInput): Calculation<Spacing> {
-  const refusal = validateSpacingInput(input);
-  if (refusal) return refusal;
+  const failure = validateSpacingInput(input);
+  if (failure) return failure;
   const opening = measureOpening(input);
   if (!opening.ok) return opening;
   const baluster = measureBaluster(input);
@@ -65,10 +65,10 @@ export function balusterSpacing(input: SpacingInput): Calculation<Spacing> {
   const { widthMm, railScale, arc } = opening;
   const count = Math.max(0, Math.ceil((widthMm - maxGapMm) / (maxGapMm + balusterWidthMm) - COUNT_TOLERANCE));
   if (count > MAX_BALUSTER_COUNT) {
-    return refuseInput('maxGapMm', 'spacing.tooMany', { max: { value: MAX_BALUSTER_COUNT, unit: 'count' } });
+    return rejectInput('maxGapMm', 'spacing.tooMany', { max: { value: MAX_BALUSTER_COUNT, unit: 'count' } });
   }
   const gapMm = (widthMm - count * balusterWidthMm) / (count + 1);
-  if (gapMm <= TOLERANCE_MM) return refuseInput('balusterWidthMm', 'spacing.balusterTooWide');
+  if (gapMm <= TOLERANCE_MM) return rejectInput('balusterWidthMm', 'spacing.balusterTooWide');
 
   const pitchMm = gapMm + balusterWidthMm;
   const nearEdgesMm = Array.from({ length: count }, (_, index) => gapMm + index * pitchMm);

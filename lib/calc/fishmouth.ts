@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { PAGE_DIMENSIONS } from '../documents/page';
 import { TOLERANCE_MM } from '../geometry/contour';
 import { type Calculation, GEOMETRY_SOURCE, type Issue, type Step } from './calculation';
-import { defineRange, type Refusal, refuseInput, sizeRule, toLength, validateInput } from './inputRules';
+import { defineRange, type ValidationFailure, rejectInput, sizeRule, toLength, validateInput } from './inputRules';
 import { countPages } from './pageTiling';
 import { cosDeg, sinDeg } from './trigonometry';
 
@@ -78,16 +78,16 @@ function measureOverhangMm({ mainOdMm, branchOdMm, offsetMm }: FishmouthInput): 
   return Math.abs(offsetMm) + (branchOdMm - mainOdMm) / 2;
 }
 
-function checkFit(input: FishmouthInput): Refusal | undefined {
+function checkFit(input: FishmouthInput): ValidationFailure | undefined {
   const { mainOdMm, branchOdMm, wallMm, offsetMm, contact } = input;
-  if (wallMm >= branchOdMm / 2) return refuseInput('wallMm', 'tube.wallTooThick', { max: toLength(branchOdMm / 2) });
+  if (wallMm >= branchOdMm / 2) return rejectInput('wallMm', 'tube.wallTooThick', { max: toLength(branchOdMm / 2) });
   const maxOffsetMm = (mainOdMm - branchOdMm) / 2 + wallMm;
-  if (maxOffsetMm < -TOLERANCE_MM) return refuseInput('branchOdMm', 'tube.branchTooWide');
+  if (maxOffsetMm < -TOLERANCE_MM) return rejectInput('branchOdMm', 'tube.branchTooWide');
   if (Math.abs(offsetMm) > maxOffsetMm + TOLERANCE_MM) {
-    return refuseInput('offsetMm', 'tube.offsetTooLarge', { max: toLength(maxOffsetMm) });
+    return rejectInput('offsetMm', 'tube.offsetTooLarge', { max: toLength(maxOffsetMm) });
   }
   if (contact === 'outside' && measureOverhangMm(input) > TOLERANCE_MM)
-    return refuseInput('contact', 'tube.noOutsideLine');
+    return rejectInput('contact', 'tube.noOutsideLine');
   return undefined;
 }
 
@@ -120,8 +120,8 @@ function listSteps(input: FishmouthInput, { longPointMm, depthMm, wrapMm }: Fish
 
 /** The cut that seats a round branch on a round main tube. */
 export function fishmouth(input: FishmouthInput): Calculation<Fishmouth> {
-  const refusal = validateInput(inputSchema, input) ?? checkFit(input);
-  if (refusal) return refusal;
+  const failure = validateInput(inputSchema, input) ?? checkFit(input);
+  if (failure) return failure;
 
   const { branchOdMm, paperMm = DEFAULT_PAPER_MM, stationCount = 8 } = input;
   const solveContact = createContactSolver(input);

@@ -4,7 +4,7 @@ import { TOLERANCE_MM } from '../geometry/contour';
 import { findMinBendRadiusMm, MAX_TABULATED_THICKNESS_MM, STRENGTH_CLASSES } from './bendRadius';
 import { type Calculation, GEOMETRY_SOURCE, type Issue } from './calculation';
 import { listFlatLengthSteps } from './flatLengthWorking';
-import { defineRange, lengthRule, refuseInput, sizeRule, toLength, validateInput } from './inputRules';
+import { defineRange, lengthRule, rejectInput, sizeRule, toLength, validateInput } from './inputRules';
 import { tanDeg } from './trigonometry';
 
 export const MAX_BEND_COUNT = 100;
@@ -122,11 +122,11 @@ function unfoldLegs(legsMm: number[], bends: Bend[]): Pick<FlatBlank, 'flatMm' |
 
 /** The flat length of a folded plate, by DIN 6935 or by a K-factor. */
 export function flatLength(input: FlatLengthInput): Calculation<FlatBlank> {
-  const refusal = validateInput(inputSchema, input);
-  if (refusal) return refusal;
+  const failure = validateInput(inputSchema, input);
+  if (failure) return failure;
   const { legsMm, bendAnglesDeg } = input;
   if (legsMm.length !== bendAnglesDeg.length + 1 || bendAnglesDeg.length > MAX_BEND_COUNT) {
-    return refuseInput('bendAnglesDeg', 'bending.bendCount', { max: { value: MAX_BEND_COUNT, unit: 'count' } });
+    return rejectInput('bendAnglesDeg', 'bending.bendCount', { max: { value: MAX_BEND_COUNT, unit: 'count' } });
   }
 
   const kFactor = input.mode === 'din' ? computeDinK(input) / 2 : input.kFactor;

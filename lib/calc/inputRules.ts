@@ -3,7 +3,7 @@ import type { MessageKey } from '../i18n';
 import type { Quantity, Unit } from '../units';
 import type { Issue } from './calculation';
 
-export type Refusal = { ok: false; issues: Issue[] };
+export type ValidationFailure = { ok: false; issues: Issue[] };
 
 export const MEASURING_LINES = ['inside', 'centre', 'outside'] as const;
 export type MeasuringLine = (typeof MEASURING_LINES)[number];
@@ -42,12 +42,12 @@ export const slopeRule = defineRange(-90, 90, 'deg', 'tools.slopeRange');
 /** For formulas that divide by the cosine of the slope. */
 export const nonVerticalSlopeRule = defineRange(-89, 89, 'deg', 'tools.slopeRange');
 
-export function refuseInput(field: string, code: MessageKey, values?: Issue['values']): Refusal {
+export function rejectInput(field: string, code: MessageKey, values?: Issue['values']): ValidationFailure {
   return { ok: false, issues: [{ field, code, values }] };
 }
 
 /** Returns undefined if `input` satisfies `schema`. */
-export function validateInput(schema: z.ZodMiniType, input: unknown): Refusal | undefined {
+export function validateInput(schema: z.ZodMiniType, input: unknown): ValidationFailure | undefined {
   const { error } = schema.safeParse(input);
   if (!error) return undefined;
   const issues = error.issues.map((issue): Issue => ({

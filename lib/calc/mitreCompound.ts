@@ -5,7 +5,7 @@ import { type CompoundCut, type CompoundSection, computeCompoundCut, listCompoun
 import {
   defineRange,
   nonVerticalSlopeRule,
-  refuseInput,
+  rejectInput,
   sizeRule,
   slopeRule,
   toAngle,
@@ -112,7 +112,7 @@ function joinTwoMembers(input: z.infer<typeof twoMembersSchema>): Calculation<Tw
   const [sinTurn, cosTurn] = [sinDeg(turnDeg), cosDeg(turnDeg)];
   const cosDeflection = Math.min(1, cos1 * cos2 * cosTurn + sin1 * sin2);
   const divisor = 1 + cosDeflection;
-  if (divisor < MIN_DIVISOR) return refuseInput('turnDeg', 'tools.doublesBack');
+  if (divisor < MIN_DIVISOR) return rejectInput('turnDeg', 'tools.doublesBack');
 
   const deflectionDeg = toDegrees(Math.acos(cosDeflection));
   const twistDeg =
@@ -167,7 +167,7 @@ function joinPlumbFace(input: z.infer<typeof plumbFaceSchema>): Calculation<Comp
 
 /** A joint that slopes and turns: two members, or one against a wall or post. Sections have plumb sides. */
 export function mitreCompound(input: MitreCompoundInput): Calculation<CompoundJoint> {
-  const refusal = validateInput(inputSchema, input);
-  if (refusal) return refusal;
+  const failure = validateInput(inputSchema, input);
+  if (failure) return failure;
   return input.joint === 'twoMembers' ? joinTwoMembers(input) : joinPlumbFace(input);
 }

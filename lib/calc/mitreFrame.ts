@@ -74,13 +74,13 @@ function listSteps(input: MitreFrameInput, piece: MitredPiece): Step[] {
 
 /** One member of a flat frame. */
 export function mitreFrame(input: MitreFrameInput): Calculation<MitredPiece> {
-  const refusal = validateInput(inputSchema, input);
-  if (refusal) return refusal;
+  const failure = validateInput(inputSchema, input);
+  if (failure) return failure;
 
   const { dimensionMm, depthMm, ends } = input;
   const piece = measurePiece(input, cutEnd(ends[0], depthMm), cutEnd(ends[1], depthMm));
-  const edgeRefusal = checkPieceEdges(piece, dimensionMm, 'dimensionMm');
-  if (edgeRefusal) return edgeRefusal;
+  const edgeFailure = checkPieceEdges(piece, dimensionMm, 'dimensionMm');
+  if (edgeFailure) return edgeFailure;
 
   const warnings = ends.flatMap((end, index) =>
     end ? listMitreCutWarnings(cutEnd(end, depthMm), end.cornerDeg, `ends.${index}.cornerDeg`) : [],

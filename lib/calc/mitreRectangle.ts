@@ -66,8 +66,8 @@ function listSteps(input: MitreRectangleInput, frame: MitredRectangle): Step[] {
 
 /** A whole rectangular frame: its four pieces and the diagonal for squaring it. */
 export function mitreRectangle(input: MitreRectangleInput): Calculation<MitredRectangle> {
-  const refusal = validateInput(inputSchema, input);
-  if (refusal) return refusal;
+  const failure = validateInput(inputSchema, input);
+  if (failure) return failure;
 
   const { measuredAt, kerfMm } = input;
   const cutSide = (field: 'widthMm' | 'heightMm', depthMm: number, otherDepthMm: number): Calculation<MitredPiece> => {

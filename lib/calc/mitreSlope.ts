@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { type Calculation, GEOMETRY_SOURCE, type Issue, type Step } from './calculation';
-import { refuseInput, sizeRule, slopeRule, validateInput } from './inputRules';
+import { rejectInput, sizeRule, slopeRule, validateInput } from './inputRules';
 import { computeMitreCut, listMitreCutSteps, listMitreCutWarnings, SQUARE_CUT } from './mitreCut';
 import { TOLERANCE_DEG } from './trigonometry';
 
@@ -19,12 +19,12 @@ const MIN_INCLUDED_DEG = 0.1;
 
 /** A bend in a slope: a flat frame stood upright. */
 export function mitreSlope(input: MitreSlopeInput): Calculation<SlopeJoint> {
-  const refusal = validateInput(inputSchema, input);
-  if (refusal) return refusal;
+  const failure = validateInput(inputSchema, input);
+  if (failure) return failure;
 
   const { slope1Deg, slope2Deg, depth1Mm, depth2Mm } = input;
   const includedDeg = 180 - Math.abs(slope2Deg - slope1Deg);
-  if (includedDeg < MIN_INCLUDED_DEG) return refuseInput('slope2Deg', 'tools.doublesBack');
+  if (includedDeg < MIN_INCLUDED_DEG) return rejectInput('slope2Deg', 'tools.doublesBack');
 
   const isStraight = includedDeg > 180 - TOLERANCE_DEG;
   const first = isStraight ? SQUARE_CUT : computeMitreCut(includedDeg, depth1Mm, depth2Mm);

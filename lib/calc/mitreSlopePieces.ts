@@ -1,6 +1,13 @@
 import * as z from 'zod/mini';
 import type { Calculation, Step } from './calculation';
-import { kerfRule, lengthRule, type MeasuringLine, type Refusal, refuseInput, validateInput } from './inputRules';
+import {
+  kerfRule,
+  lengthRule,
+  type MeasuringLine,
+  type ValidationFailure,
+  rejectInput,
+  validateInput,
+} from './inputRules';
 import { listSawSwingWarnings, type MitreCut } from './mitreCut';
 import {
   checkPieceEdges,
@@ -78,11 +85,11 @@ function cutMember(
   input: SlopePiecesInput,
   joint: SlopeJoint,
   number: 1 | 2,
-): { ok: true; piece: MitredPiece; farEndDeg: number } | Refusal {
+): { ok: true; piece: MitredPiece; farEndDeg: number } | ValidationFailure {
   const isFirst = number === 1;
   const [dimensionMm, depthMm] = [input[`length${number}Mm`], input[`depth${number}Mm`]];
   const farEndDeg = (isFirst ? 1 : -1) * getStartCutDeg(input[`farEnd${number}`], input[`slope${number}Deg`]);
-  if (Math.abs(farEndDeg) > MAX_FAR_END_DEG) return refuseInput(`farEnd${number}`, 'mitre.cutAlongMember');
+  if (Math.abs(farEndDeg) > MAX_FAR_END_DEG) return rejectInput(`farEnd${number}`, 'mitre.cutAlongMember');
 
   const topShortSign = joint.outsideEdge === 'bottom' ? 1 : -1;
   const jointCut = createCut(topShortSign * joint.sawDeg[isFirst ? 0 : 1], depthMm);

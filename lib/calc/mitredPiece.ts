@@ -1,6 +1,6 @@
 import { TOLERANCE_MM } from '../geometry/contour';
 import type { Step } from './calculation';
-import { type MeasuringLine, type Refusal, refuseInput, toLength } from './inputRules';
+import { type MeasuringLine, type ValidationFailure, rejectInput, toLength } from './inputRules';
 import type { MitreCut } from './mitreCut';
 import { cosDeg, TOLERANCE_DEG } from './trigonometry';
 
@@ -52,12 +52,12 @@ export function measurePiece(
   };
 }
 
-/** Refuses `field`, which holds `dimensionMm`, if the two cuts meet inside the piece. */
-export function checkPieceEdges(piece: MitredPiece, dimensionMm: number, field: string): Refusal | undefined {
+/** Rejects `field`, which holds `dimensionMm`, if the two cuts meet inside the piece. */
+export function checkPieceEdges(piece: MitredPiece, dimensionMm: number, field: string): ValidationFailure | undefined {
   const shortEdgeMm = Math.min(piece.outsideMm, piece.insideMm);
   return shortEdgeMm > TOLERANCE_MM
     ? undefined
-    : refuseInput(field, 'mitre.tooShort', { min: toLength(dimensionMm - shortEdgeMm) });
+    : rejectInput(field, 'mitre.tooShort', { min: toLength(dimensionMm - shortEdgeMm) });
 }
 
 /** The overall length and the stock. `setbacks` and `outside` are the symbols of earlier steps, as is k. */

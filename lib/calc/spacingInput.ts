@@ -4,7 +4,7 @@ import {
   lengthRule,
   MEASURING_LINES,
   nonVerticalSlopeRule,
-  type Refusal,
+  type ValidationFailure,
   sizeRule,
   validateInput,
 } from './inputRules';
@@ -51,6 +51,6 @@ export type SlopedSpacingInput = z.infer<typeof slopedSchema>;
 export type CurvedSpacingInput = z.infer<typeof radiusSchema> | z.infer<typeof chordSchema>;
 export type SpacingInput = z.infer<typeof straightSchema> | SlopedSpacingInput | CurvedSpacingInput;
 
-export function validateSpacingInput(input: SpacingInput): Refusal | undefined {
+export function validateSpacingInput(input: SpacingInput): ValidationFailure | undefined {
   return validateInput(input.kind === 'curved' && 'chordMm' in input ? chordSchema : schemaByKind, input);
 }

@@ -1,6 +1,6 @@
 import { toRadians } from '../geometry/angles';
 import type { Step } from './calculation';
-import { type MeasuringLine, type Refusal, refuseInput } from './inputRules';
+import { type MeasuringLine, type ValidationFailure, rejectInput } from './inputRules';
 import type { CurvedSpacingInput, SlopedSpacingInput, SpacingInput } from './spacingInput';
 import { atanDeg, cosDeg } from './trigonometry';
 
@@ -54,13 +54,13 @@ function readMeasuredArc(input: CurvedSpacingInput): Arc & { steps: Step[] } {
   return { radiusMm, angleDeg, steps };
 }
 
-function measureCurvedOpening(input: CurvedSpacingInput): Opening | Refusal {
+function measureCurvedOpening(input: CurvedSpacingInput): Opening | ValidationFailure {
   const { measuredAt = 'centre', railWidthMm = 0 } = input;
   const { radiusMm: measuredRadiusMm, angleDeg, steps } = readMeasuredArc(input);
   const isOnFace = measuredAt !== 'centre';
   const radiusMm = measuredRadiusMm - (FACE_SIGNS[measuredAt] * railWidthMm) / 2;
   if (radiusMm <= input.balusterWidthMm / 2) {
-    return refuseInput('chordMm' in input ? 'chordMm' : 'radiusMm', 'spacing.curveTooTight');
+    return rejectInput('chordMm' in input ? 'chordMm' : 'radiusMm', 'spacing.curveTooTight');
   }
 
   const widthMm = radiusMm * toRadians(angleDeg);
@@ -90,7 +90,7 @@ function measureCurvedOpening(input: CurvedSpacingInput): Opening | Refusal {
   };
 }
 
-export function measureOpening(input: SpacingInput): Opening | Refusal {
+export function measureOpening(input: SpacingInput): Opening | ValidationFailure {
   if (input.kind === 'sloped') return measureSlopedOpening(input);
   if (input.kind === 'curved') return measureCurvedOpening(input);
   const steps: Step[] = [{ symbol: 'W', label: 'spacing.opening', value: input.openingMm, unit: 'mm' }];

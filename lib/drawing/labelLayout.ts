@@ -79,7 +79,7 @@ function findFreeBox(box: LabelBox, occupied: LabelBox[], canvas: CanvasSize): L
 
 /**
  * Shifts each label onto the canvas and clear of the labels before it, the active ones first.
- * A label with no room nearby is left out.
+ * A label with no space nearby is left out.
  */
 export function separateLabels(drawing: Drawing): Drawing {
   const shapes: Drawing['shapes'] = drawing.shapes.filter((shape) => shape.kind === 'path');

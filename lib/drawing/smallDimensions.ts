@@ -17,7 +17,7 @@ export type AngleOptions = {
 export type ThicknessOptions = { from: CanvasPoint; to: CanvasPoint; text: string; emphasis?: Emphasis };
 
 const ARC_STEP_RAD = 0.15;
-/** A shorter arc has room for one arrowhead only. */
+/** A shorter arc has space for one arrowhead only. */
 const MIN_TWO_ARROW_ARC_PX = 22;
 const THICKNESS_TAIL_PX = 14;
 

@@ -21,7 +21,7 @@ export function formatFieldLabel<Values>(tool: Tool<Values>, field: string, tran
   return translate(tool.fieldLabels[name as keyof Values], { number: Number(index) + 1 });
 }
 
-/** Moves the issues of a refusal from paths in the calculator's input to the form fields behind them. */
+/** Moves the issues of a validation failure from paths in the calculator's input to the form fields behind them. */
 export function renameIssueFields<Result>(
   calculation: Calculation<Result>,
   fieldsByPath: Record<string, string>,

@@ -22,7 +22,7 @@ import { type Contour, getPolarPoint, measureDistanceMm, measurePointBounds, typ
 import { formatAngle, formatDimension, formatFineDimension } from './formatFigures';
 import type { DrawingContext } from './tool';
 
-/** `field` is the form field that lights the annotation up. Without `text`, an annotation shows what it measures. */
+/** `field` is the form field that highlights the annotation. Without `text`, an annotation shows what it measures. */
 type Annotation = { field?: string; text?: string };
 type AngleAnnotation = Annotation & { fromDeg: number; toDeg: number; radiusPx: number; labelDeg?: number };
 

@@ -11,7 +11,7 @@ import type { ToolId } from './toolIds';
 export type ToolLocale = { translate: Translate; formatter: Formatter };
 export type ToolSettings = Pick<Settings, 'units' | 'sizing' | 'defaultKerfMm'>;
 
-/** `activeField` is the form field in focus, whose dimension lights up. */
+/** `activeField` is the form field in focus, whose dimension is highlighted. */
 export type DrawingContext = ToolLocale & { size: CanvasSize; activeField?: string };
 export type DrawFunction = (context: DrawingContext) => Drawing;
 
@@ -32,11 +32,11 @@ export type Piece = { profile: Profile | undefined; lengthMm: number; quantity: 
 /** What the screen and the PDF sheet both show. */
 export type Report = { drawOverview: DrawFunction; sections: ResultSection[]; profiles: Profile[]; pieces?: Piece[] };
 
-/** `value` is undefined while the input is refused. */
+/** `value` is undefined while the input is rejected. */
 export type HeadlineFigure = { label: MessageKey; value: string | undefined };
 
 export type Evaluation<Result> = {
-  /** The issues of a refusal name form fields. */
+  /** The issues of a validation failure name form fields. */
   calculation: Calculation<Result>;
   /** The answer, then its details. */
   headline: [HeadlineFigure, ...HeadlineFigure[]];

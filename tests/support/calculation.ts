@@ -9,8 +9,8 @@ export function expectSolution<Result>(calculation: Calculation<Result>) {
   return calculation;
 }
 
-/** "field: code" for each issue of a refusal. */
-export function listRefusals(calculation: Calculation<unknown>) {
+/** "field: code" for each issue of a validation failure. */
+export function listValidationIssues(calculation: Calculation<unknown>) {
   return calculation.ok ? [] : calculation.issues.map(({ field, code }) => `${field}: ${code}`);
 }
 

@@ -65,7 +65,7 @@ function findLargestIndex(values: number[]): number {
   return values.indexOf(Math.max(...values));
 }
 
-/** On the longest leg, which has the most room. */
+/** On the longest leg, which has the most space. */
 function addPlateThickness(sketch: Sketch, legs: FoldedLeg[], { legsMm, thicknessMm }: BendingValues): void {
   const leg = legs[findLargestIndex(legsMm)];
   if (!leg) return;

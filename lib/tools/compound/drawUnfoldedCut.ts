@@ -7,7 +7,7 @@ import type { UnfoldedCut } from './unfoldCut';
 export const UNFOLDED_CUT_HEIGHT_PX = 190;
 
 const MARGINS_PX = { left: 30, right: 30, top: 24, bottom: 26 };
-/** A shorter mark has no room for its arrowhead. */
+/** A shorter mark has no space for its arrowhead. */
 const MIN_ARROW_PX = 9;
 
 /** Each mark is dimensioned from the square line through the long point. */

@@ -45,7 +45,7 @@ function addOverallDimension(sketch: Sketch, left: PieceEnd, right: PieceEnd, te
   sketch.addDimension(start, end, -44, { text });
 }
 
-/** One piece with its outside edge down. With `form`, the fields of a single piece light up their dimensions. */
+/** One piece with its outside edge down. With `form`, the fields of a single piece highlight their dimensions. */
 export function drawPiece(piece: MitredPiece, depthMm: number, context: DrawingContext, form?: MitreValues): Drawing {
   const [leftSetbackMm, rightSetbackMm] = piece.setbackMm;
   const straightStartMm = Math.max(0, leftSetbackMm);

@@ -65,8 +65,8 @@ export function drawSlopeJoint(values: MitreValues, joint: SlopeJoint, context: 
   const sawText = `${context.translate('mitre.saw')} ${formatAnglePair(joint.sawDeg, context.formatter)}`;
   const [topCorner, bottomCorner] = first.corners;
   const upwardDeg = 90 + (first.headingDeg + second.headingDeg) / 2;
-  const hasRoomAbove = joint.outsideEdge === 'top' || joint.includedDeg > 120;
-  sketch.addLeader(hasRoomAbove ? topCorner : bottomCorner, hasRoomAbove ? upwardDeg : upwardDeg + 180, 20, {
+  const hasSpaceAbove = joint.outsideEdge === 'top' || joint.includedDeg > 120;
+  sketch.addLeader(hasSpaceAbove ? topCorner : bottomCorner, hasSpaceAbove ? upwardDeg : upwardDeg + 180, 20, {
     text: sawText,
   });
   return sketch.toDrawing();

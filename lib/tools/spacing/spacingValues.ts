@@ -61,7 +61,7 @@ export function createFrameInfill({ horizontal, vertical }: MitredRectangle): Pa
   return { kind: 'straight', openingMm: horizontal.insideMm, heightMm: vertical.insideMm };
 }
 
-/** Leaves out every value whose field is hidden, so that it cannot be refused. */
+/** Leaves out every value whose field is hidden, so that it cannot be rejected. */
 export function toSpacingInput(values: SpacingValues): SpacingInput {
   const { kind, openingMm, openingMeasured, measuredAt, maxGapMm, heightMm, heightMeasured } = values;
   const balusters = { balusterWidthMm: values.baluster.sizeMm, maxGapMm, heightMm };

@@ -21,7 +21,7 @@ const HEADER_HEIGHT_MM = 40;
 /** Paper between the deepest point of the cut and the straight edge. */
 const MIN_COLLAR_MM = 20;
 const REFERENCE_STEPS_MM: Record<UnitSystem, number> = { metric: 10, imperial: MM_PER_INCH / 2 };
-/** Room for the labels above and below the template. */
+/** Space for the labels above and below the template. */
 const LABEL_SPACE_MM = 16;
 
 /** Portrait, unless landscape takes fewer pages. The template is never scaled. */

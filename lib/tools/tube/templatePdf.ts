@@ -9,7 +9,7 @@ import { formatAngle } from '../formatFigures';
 import { createPoint, movePoint } from '../sketch';
 import type { ToolLocale } from '../tool';
 import { QUARTER_LINES_DEG, unwrapCutLine } from './drawUnwrappedTube';
-import { type LineStyle, PdfPen } from './pdfPen';
+import { type LineStyle, PdfCanvas } from './pdfCanvas';
 import { countTemplatePages, layOutTemplate, locateTemplateOrigin, type TemplateLayout } from './templateLayout';
 import type { TubeValues } from './tubeValues';
 
@@ -28,22 +28,22 @@ const RULER_TICK_MM = 2;
 const MATCH_MARK_RADIUS_MM = 2;
 
 /** Its ticks are on the left, looking in `directionDeg`. */
-function drawRuler(pen: PdfPen, start: Point, directionDeg: number, { stepMm, stepCount }: Ruler): void {
-  pen.drawLine([start, movePoint(start, stepCount * stepMm, directionDeg)], THIN_LINE);
+function drawRuler(canvas: PdfCanvas, start: Point, directionDeg: number, { stepMm, stepCount }: Ruler): void {
+  canvas.drawLine([start, movePoint(start, stepCount * stepMm, directionDeg)], THIN_LINE);
   for (let step = 0; step <= stepCount; step++) {
     const root = movePoint(start, step * stepMm, directionDeg);
-    pen.drawLine([root, movePoint(root, RULER_TICK_MM, directionDeg + 90)], THIN_LINE);
+    canvas.drawLine([root, movePoint(root, RULER_TICK_MM, directionDeg + 90)], THIN_LINE);
   }
 }
 
 /** A printer can scale the two directions differently, so there is a ruler for each. The upright one is in the margin. */
-function drawRulers(pen: PdfPen, { layout, formatter }: Template): void {
+function drawRulers(canvas: PdfCanvas, { layout, formatter }: Template): void {
   const tileTopMm = TILE_MARGIN_MM + layout.tile.heightMm;
   const drawPair = (ruler: Ruler, levelYMm: number, uprightXMm: number): void => {
     const lengthMm = ruler.stepCount * ruler.stepMm;
-    drawRuler(pen, createPoint(TILE_MARGIN_MM, levelYMm), 0, ruler);
-    drawRuler(pen, createPoint(uprightXMm, tileTopMm - lengthMm), 90, ruler);
-    pen.drawText(createPoint(TILE_MARGIN_MM + lengthMm + 2, levelYMm), ruler.label, { sizeMm: TEXT_SIZE_MM });
+    drawRuler(canvas, createPoint(TILE_MARGIN_MM, levelYMm), 0, ruler);
+    drawRuler(canvas, createPoint(uprightXMm, tileTopMm - lengthMm), 90, ruler);
+    canvas.drawText(createPoint(TILE_MARGIN_MM + lengthMm + 2, levelYMm), ruler.label, { sizeMm: TEXT_SIZE_MM });
   };
   drawPair(METRIC_RULER, tileTopMm + 3, TILE_MARGIN_MM - 1.5);
   if (formatter.units === 'imperial')
@@ -61,7 +61,7 @@ function describeJoint({ values, cut, translate, formatter }: Template): string 
   ].join(' · ');
 }
 
-function drawHeader(pen: PdfPen, template: Template, pageIndex: number): void {
+function drawHeader(canvas: PdfCanvas, template: Template, pageIndex: number): void {
   const { layout, values, translate } = template;
   const titleYMm = layout.sheet.heightMm - TILE_MARGIN_MM - 4;
   const rightMm = layout.sheet.widthMm - TILE_MARGIN_MM;
@@ -81,30 +81,30 @@ function drawHeader(pen: PdfPen, template: Template, pageIndex: number): void {
     `${translate(`tube.${values.contact}`)}.`,
     translate('beta.warning'),
   ];
-  pen.drawText(createPoint(TILE_MARGIN_MM, titleYMm), `${translate('tube.title')} 1:1`, { sizeMm: 5 });
-  pen.drawText(createPoint(rightMm, titleYMm), pageNumber, { sizeMm: TEXT_SIZE_MM, align: 'right' });
-  pen.drawText(createPoint(TILE_MARGIN_MM, titleYMm - 6), describeJoint(template), { sizeMm: TEXT_SIZE_MM });
-  pen.drawText(createPoint(TILE_MARGIN_MM, titleYMm - 11), instructions.join(' '), {
+  canvas.drawText(createPoint(TILE_MARGIN_MM, titleYMm), `${translate('tube.title')} 1:1`, { sizeMm: 5 });
+  canvas.drawText(createPoint(rightMm, titleYMm), pageNumber, { sizeMm: TEXT_SIZE_MM, align: 'right' });
+  canvas.drawText(createPoint(TILE_MARGIN_MM, titleYMm - 6), describeJoint(template), { sizeMm: TEXT_SIZE_MM });
+  canvas.drawText(createPoint(TILE_MARGIN_MM, titleYMm - 11), instructions.join(' '), {
     sizeMm: 2.7,
     maxWidthMm: layout.tile.widthMm,
   });
-  pen.drawText(createPoint(rightMm, TILE_MARGIN_MM - 3), translate('sharing.madeWith'), {
+  canvas.drawText(createPoint(rightMm, TILE_MARGIN_MM - 3), translate('sharing.madeWith'), {
     sizeMm: 2.5,
     align: 'right',
   });
 }
 
 /** In the middle of each overlap, so a mark falls on the same point of the template on both pages. */
-function drawMatchMarks(pen: PdfPen, { tile }: TemplateLayout): void {
+function drawMatchMarks(canvas: PdfCanvas, { tile }: TemplateLayout): void {
   const insetMm = TILE_MARGIN_MM + TILE_OVERLAP_MM / 2;
   const [rightMm, topMm] = [insetMm + tile.widthMm - TILE_OVERLAP_MM, insetMm + tile.heightMm - TILE_OVERLAP_MM];
   for (const centre of [insetMm, rightMm].flatMap((xMm) => [createPoint(xMm, insetMm), createPoint(xMm, topMm)])) {
-    pen.drawLine(
+    canvas.drawLine(
       Array.from({ length: 25 }, (_, step) => movePoint(centre, MATCH_MARK_RADIUS_MM, 15 * step)),
       THIN_LINE,
     );
     for (const directionDeg of [0, 90]) {
-      pen.drawLine(
+      canvas.drawLine(
         [-2, 2].map((factor) => movePoint(centre, factor * MATCH_MARK_RADIUS_MM, directionDeg)),
         THIN_LINE,
       );
@@ -112,32 +112,32 @@ function drawMatchMarks(pen: PdfPen, { tile }: TemplateLayout): void {
   }
 }
 
-function drawTrimLine(pen: PdfPen, { tile }: TemplateLayout): void {
+function drawTrimLine(canvas: PdfCanvas, { tile }: TemplateLayout): void {
   const [rightMm, topMm] = [TILE_MARGIN_MM + tile.widthMm, TILE_MARGIN_MM + tile.heightMm];
   const start = createPoint(TILE_MARGIN_MM, TILE_MARGIN_MM);
-  pen.drawLine(
+  canvas.drawLine(
     [start, createPoint(rightMm, start.yMm), createPoint(rightMm, topMm), createPoint(start.xMm, topMm), start],
     TRIM_LINE,
   );
 }
 
-function drawPattern(pen: PdfPen, { cut, layout, translate, formatter }: Template): void {
+function drawPattern(canvas: PdfCanvas, { cut, layout, translate, formatter }: Template): void {
   const { wrapMm } = cut;
   const { referenceMm } = layout;
-  pen.drawLine(unwrapCutLine(cut), CUT_LINE);
-  pen.drawLine([createPoint(0, referenceMm), createPoint(wrapMm, referenceMm)], THIN_LINE);
+  canvas.drawLine(unwrapCutLine(cut), CUT_LINE);
+  canvas.drawLine([createPoint(0, referenceMm), createPoint(wrapMm, referenceMm)], THIN_LINE);
   const seamAlignments: Record<number, 'left' | 'right'> = { 0: 'left', 360: 'right' };
   for (const stationDeg of QUARTER_LINES_DEG) {
     const xMm = (wrapMm * stationDeg) / 360;
     const isSeam = stationDeg in seamAlignments;
-    pen.drawLine([createPoint(xMm, 0), createPoint(xMm, referenceMm)], isSeam ? THIN_LINE : CENTRE_LINE);
+    canvas.drawLine([createPoint(xMm, 0), createPoint(xMm, referenceMm)], isSeam ? THIN_LINE : CENTRE_LINE);
     const align = seamAlignments[stationDeg] ?? 'left';
     const labelAt = createPoint(align === 'left' ? xMm + 1 : xMm - 1, referenceMm - 5);
-    pen.drawText(labelAt, formatAngle(stationDeg, formatter), { sizeMm: TEXT_SIZE_MM, align });
+    canvas.drawText(labelAt, formatAngle(stationDeg, formatter), { sizeMm: TEXT_SIZE_MM, align });
   }
   const referenceText = translate('tube.referenceLine', { distance: formatter.formatLength(referenceMm) });
-  pen.drawText(createPoint(wrapMm / 2, referenceMm + 2), referenceText, { sizeMm: TEXT_SIZE_MM, align: 'centre' });
-  pen.drawText(createPoint(wrapMm / 2, -5), translate('tube.waste'), { sizeMm: TEXT_SIZE_MM, align: 'centre' });
+  canvas.drawText(createPoint(wrapMm / 2, referenceMm + 2), referenceText, { sizeMm: TEXT_SIZE_MM, align: 'centre' });
+  canvas.drawText(createPoint(wrapMm / 2, -5), translate('tube.waste'), { sizeMm: TEXT_SIZE_MM, align: 'centre' });
 }
 
 /** The unwrapped cut as a vector PDF at exactly 1:1. This module loads pdf-lib, so import it on demand. */
@@ -157,12 +157,14 @@ export async function createTemplatePdf(values: TubeValues, cut: Fishmouth, loca
   const tileWindow = { xMm: TILE_MARGIN_MM, yMm: TILE_MARGIN_MM, ...layout.tile };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const page = document.addPage([paper.widthMm * POINTS_PER_MM, paper.heightMm * POINTS_PER_MM]);
-    const pen = new PdfPen(page, font, layout.isLandscape);
-    drawHeader(pen, template, pageIndex);
-    drawRulers(pen, template);
-    drawMatchMarks(pen, layout);
-    if (pageCount > 1) drawTrimLine(pen, layout);
-    pen.drawClipped(tileWindow, locateTemplateOrigin(layout, cut.wrapMm, pageIndex), () => drawPattern(pen, template));
+    const canvas = new PdfCanvas(page, font, layout.isLandscape);
+    drawHeader(canvas, template, pageIndex);
+    drawRulers(canvas, template);
+    drawMatchMarks(canvas, layout);
+    if (pageCount > 1) drawTrimLine(canvas, layout);
+    canvas.drawClipped(tileWindow, locateTemplateOrigin(layout, cut.wrapMm, pageIndex), () =>
+      drawPattern(canvas, template),
+    );
   }
   const sizes = [values.branchOdMm, values.mainOdMm].map((sizeMm) => formatter.formatValue(sizeMm, 'mm'));
   const name = createFileName(

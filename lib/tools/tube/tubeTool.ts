@@ -40,6 +40,7 @@ function createTubeReport(values: TubeValues, cut: Fishmouth, locale: ToolLocale
       draw: (context) => drawUnwrappedTube(cut, layout.referenceMm, context),
     },
     figures: [
+      { label: 'tube.contact', value: translate(`tube.${values.contact}`) },
       { label: 'tube.longPoint', value: formatter.formatLength(cut.longPointMm) },
       { label: 'tube.pages', value: `${countTemplatePages(layout)} × ${values.pageSize}` },
     ],

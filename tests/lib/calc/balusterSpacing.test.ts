@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { balusterSpacing } from '@/lib/calc';
-import { expectSolution, generateDecimal, listRefusals, matchRounded } from '../../support/calculation';
+import { expectSolution, generateDecimal, listValidationIssues, matchRounded } from '../../support/calculation';
 
 const STRAIGHT = { kind: 'straight', openingMm: 2000, balusterWidthMm: 12, maxGapMm: 99 };
 const SLOPED = { kind: 'sloped', openingMm: 2400, balusterWidthMm: 14, maxGapMm: 99, slopeDeg: 35, heightMm: 800 };
@@ -70,8 +70,8 @@ test.each([
     { ...CURVED, radiusMm: 20, angleDeg: 90, measuredAt: 'outside', railWidthMm: 40 },
     'radiusMm: spacing.curveTooTight',
   ],
-])('refuses %j', (input, expected) => {
-  expect(listRefusals(balusterSpacing(input))).toEqual([expected]);
+])('rejects %j', (input, expected) => {
+  expect(listValidationIssues(balusterSpacing(input))).toEqual([expected]);
 });
 
 const straightInputs = fc.record({

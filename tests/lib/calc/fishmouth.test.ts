@@ -3,7 +3,7 @@ import { countPages, fishmouth } from '@/lib/calc';
 import {
   expectSolution,
   generateDecimal,
-  listRefusals,
+  listValidationIssues,
   listWarningCodes,
   matchRounded,
 } from '../../support/calculation';
@@ -32,8 +32,8 @@ test.each([
   [{ offsetMm: -3 }, 'offsetMm: tube.offsetTooLarge'],
   [{ offsetMm: 2, contact: 'outside' }, 'contact: tube.noOutsideLine'],
   [{ angleDeg: 0 }, 'angleDeg: field.range'],
-])('refuses %j', (changes, expected) => {
-  expect(listRefusals(fishmouth({ ...EQUAL_TEE, ...changes }))).toEqual([expected]);
+])('rejects %j', (changes, expected) => {
+  expect(listValidationIssues(fishmouth({ ...EQUAL_TEE, ...changes }))).toEqual([expected]);
 });
 
 test('warns when only the wall overhangs the main tube', () => {

@@ -5,7 +5,7 @@ import { foldLegs, outlineFoldedLegs } from '@/lib/tools/bending/foldSection';
 import {
   expectSolution,
   generateDecimal,
-  listRefusals,
+  listValidationIssues,
   listWarningCodes,
   matchRounded,
 } from '../../support/calculation';
@@ -76,8 +76,8 @@ test.each([
   [{ bendAnglesDeg: [181] }, 'bendAnglesDeg.0: field.range'],
   [{ bendAnglesDeg: [90, 90] }, 'bendAnglesDeg: bending.bendCount'],
   [{ mode: 'kFactor', kFactor: 1.1 }, 'kFactor: field.range'],
-])('refuses %j', (changes, expected) => {
-  expect(listRefusals(unfoldPlate(changes))).toEqual([expected]);
+])('rejects %j', (changes, expected) => {
+  expect(listValidationIssues(unfoldPlate(changes))).toEqual([expected]);
 });
 
 test('with the neutral axis in the middle, the folded section has the area of the flat strip', () => {

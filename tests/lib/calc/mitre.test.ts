@@ -3,7 +3,7 @@ import { mitreFrame, mitreRectangle, mitreSlope, mitreSlopePieces } from '@/lib/
 import {
   expectSolution,
   generateDecimal,
-  listRefusals,
+  listValidationIssues,
   listWarningCodes,
   matchRounded,
 } from '../../support/calculation';
@@ -40,8 +40,8 @@ describe('mitreFrame', () => {
     [{ cornerDeg: 0 }, 'ends.0.cornerDeg: field.range'],
     [{ cornerDeg: 180 }, 'ends.0.cornerDeg: field.range'],
     [{ quantity: 1.5 }, 'quantity: field.wholeRange'],
-  ])('refuses %j', (input, expected) => {
-    expect(listRefusals(cutPiece(input))).toContain(expected);
+  ])('rejects %j', (input, expected) => {
+    expect(listValidationIssues(cutPiece(input))).toContain(expected);
   });
 
   test.each([
@@ -101,7 +101,7 @@ describe('mitreRectangle', () => {
   });
 
   test('a frame with no opening names the size that is too small', () => {
-    expect(listRefusals(mitreRectangle({ ...FRAME, measuredAt: 'outside', heightMm: 120 }))).toEqual([
+    expect(listValidationIssues(mitreRectangle({ ...FRAME, measuredAt: 'outside', heightMm: 120 }))).toEqual([
       'heightMm: mitre.tooShort',
     ]);
   });
@@ -124,8 +124,8 @@ describe('mitreSlope', () => {
     });
   });
 
-  test('refuses a member that doubles back', () => {
-    expect(listRefusals(joinSlopes(90, -90))).toEqual(['slope2Deg: tools.doublesBack']);
+  test('rejects a member that doubles back', () => {
+    expect(listValidationIssues(joinSlopes(90, -90))).toEqual(['slope2Deg: tools.doublesBack']);
   });
 });
 
@@ -161,7 +161,7 @@ describe('mitreSlopePieces', () => {
   test.each([
     [{ farEnd2: 'level' }, 'farEnd2: mitre.cutAlongMember'],
     [{ length1Mm: 280 }, 'length1Mm: mitre.tooShort'],
-  ])('refuses %j', (changes, expected) => {
-    expect(listRefusals(mitreSlopePieces({ ...STRINGER, ...changes }))).toEqual([expected]);
+  ])('rejects %j', (changes, expected) => {
+    expect(listValidationIssues(mitreSlopePieces({ ...STRINGER, ...changes }))).toEqual([expected]);
   });
 });

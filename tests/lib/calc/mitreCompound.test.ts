@@ -4,7 +4,7 @@ import { mitreCompound } from '@/lib/calc';
 import {
   expectSolution,
   generateDecimal,
-  listRefusals,
+  listValidationIssues,
   listWarningCodes,
   matchRounded,
 } from '../../support/calculation';
@@ -84,8 +84,8 @@ test('round tube takes one plain cut at half the deflection', () => {
 test.each([
   [{ slope2Deg: 0, turnDeg: 180 }, 'turnDeg: tools.doublesBack'],
   [{ joint: 'plumbFace', turnDeg: 90 }, 'turnDeg: field.range'],
-])('refuses %j', (changes, expected) => {
-  expect(listRefusals(mitreCompound({ ...JOINT, ...changes }))).toEqual([expected]);
+])('rejects %j', (changes, expected) => {
+  expect(listValidationIssues(mitreCompound({ ...JOINT, ...changes }))).toEqual([expected]);
 });
 
 function measureCornerGapsMm(input, secondCut, rollDeg) {

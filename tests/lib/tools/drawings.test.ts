@@ -56,7 +56,7 @@ test.each(
     [TUBE_TOOL, {}, 'branchOdMm', 'Ø42.4'],
   ].map(([tool, changes, activeField, expectedText]) => ({ tool, changes, activeField, expectedText })),
 )(
-  '$tool.id $changes: the field $activeField lights up the dimension $expectedText',
+  '$tool.id $changes: the field $activeField highlights the dimension $expectedText',
   ({ tool, changes, activeField, expectedText }) => {
     const { shapes } = evaluateTool(tool, changes).report.drawOverview({
       ...createToolLocale(),

@@ -11,7 +11,7 @@ import {
   MITRE_TOOL,
   SPACING_TOOL,
 } from '@/lib/tools';
-import { createToolLocale, evaluateTool, listRefusals } from '../../support/calculation';
+import { createToolLocale, evaluateTool, listValidationIssues } from '../../support/calculation';
 
 const TUBE_ID = 'en-rhs-60x40x3-cf';
 
@@ -58,7 +58,7 @@ describe('pieces for the cut list', () => {
     expect(listLines(MITRE_TOOL, {}, 3).map(({ quantity }) => quantity)).toEqual([6, 6]);
   });
 
-  test('a piece beyond the limits of a line is refused with a reason', () => {
+  test('a piece beyond the limits of a line is rejected with a reason', () => {
     expect(() => listLines(MITRE_TOOL, { widthMm: 30_000 })).toThrow('tools.pieceOutOfRange');
   });
 });
@@ -102,15 +102,17 @@ test.each([
   expect(headline[1].value).toBe(expected);
 });
 
-test('an empty field that is hidden is not refused', () => {
+test('an empty field that is hidden is not rejected', () => {
   expect(
-    listRefusals(evaluateTool(SPACING_TOOL, { radiusMm: Number.NaN, railDepthsSumMm: Number.NaN }).calculation),
+    listValidationIssues(evaluateTool(SPACING_TOOL, { radiusMm: Number.NaN, railDepthsSumMm: Number.NaN }).calculation),
   ).toEqual([]);
 });
 
-test('a run of 0 is refused on its slope field', () => {
+test('a run of 0 is rejected on its slope field', () => {
   const slope2 = { entry: 'riseAndRun', angleDeg: 0, riseMm: 180, runMm: 0 };
-  expect(listRefusals(evaluateTool(COMPOUND_TOOL, { slope2 }).calculation)).toEqual(['slope2: tools.slopeRange']);
+  expect(listValidationIssues(evaluateTool(COMPOUND_TOOL, { slope2 }).calculation)).toEqual([
+    'slope2: tools.slopeRange',
+  ]);
 });
 
 test.each([

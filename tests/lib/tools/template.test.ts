@@ -33,7 +33,7 @@ test.each(LANGUAGES)("the template's font has every character of the %s texts", 
   expect(characters.filter((character) => !characterSet.includes(character.codePointAt(0)))).toEqual([]);
 });
 
-test('a template of more than 100 pages is refused', async () => {
+test('a template of more than 100 pages is rejected', async () => {
   const changes = { mainOdMm: 2000, branchOdMm: 1500, angleDeg: 10 };
   const { result } = evaluateTool(TUBE_TOOL, changes).calculation;
   await expect(createTemplatePdf(createToolValues(TUBE_TOOL, changes), result, createToolLocale())).rejects.toThrow(

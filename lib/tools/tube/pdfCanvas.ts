@@ -24,7 +24,7 @@ const ALIGN_FRACTIONS = { left: 0, centre: 0.5, right: 1 };
 const LINE_SPACING = 1.3;
 
 /** Draws on a PDF page in millimetres, with the y axis up. */
-export class PdfPen {
+export class PdfCanvas {
   private readonly page: PDFPage;
   private readonly font: PDFFont;
 
