@@ -34,6 +34,8 @@ function sendResponse(reply: FastifyReply, response: ScanResponse): FastifyReply
   const { status, error, reader } = response;
   const isRetryExpected = status === 'processing' || error === 'busy';
   if (isRetryExpected && !reply.hasHeader('retry-after')) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  // During shutdown, a kept-alive connection would delay the exit until its idle timeout.
+  if (!reply.server.server.listening) reply.header('connection', 'close');
   reply.log.info({ status, error, reader, durationMs: Math.round(reply.elapsedTime) }, 'Request completed');
   return reply.code(getHttpStatus(response)).send(response);
 }

@@ -24,7 +24,8 @@ export async function validateImage(image: Buffer): Promise<void> {
   if (image.length === 0) throwBadImage();
   const { width, height } = await sharp(image, { limitInputPixels: false }).metadata().catch(throwBadImage);
   if (width * height > SCAN_LIMITS.maxImagePixels) throw new ScanError('too_large');
-  if (Math.min(width, height) < MIN_SIDE_PX) throwBadImage();
+  const scale = Math.min(1, MAX_SIDE_PX / Math.max(width, height));
+  if (scale * Math.min(width, height) < MIN_SIDE_PX) throwBadImage();
 }
 
 function normalizeImage(image: Buffer): Sharp {

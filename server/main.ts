@@ -48,7 +48,7 @@ async function startServer(): Promise<void> {
   }, PURGE_INTERVAL_MS);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
-      // Waits for the requests in progress.
+      app.log.info('Shutting down after the requests in progress');
       await app.close();
       await db.destroy();
       process.exit(0);

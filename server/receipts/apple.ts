@@ -45,7 +45,7 @@ function isValidAt({ notBefore, notAfter }: X509Certificate, timeMs: number): bo
   return notBefore.getTime() - CLOCK_TOLERANCE_MS <= timeMs && timeMs <= notAfter.getTime() + CLOCK_TOLERANCE_MS;
 }
 
-async function isChainTrusted({ leaf, intermediate, root }: Chain, rootSha256: string): Promise<boolean> {
+export async function isChainTrusted({ leaf, intermediate, root }: Chain, rootSha256: string): Promise<boolean> {
   return (
     Buffer.from(await root.getThumbprint('SHA-256')).toString('hex') === rootSha256 &&
     intermediate.getExtension(BasicConstraintsExtension)?.ca === true &&

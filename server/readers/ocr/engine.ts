@@ -14,8 +14,9 @@ const ORIENTATION_SAMPLE_COUNT = 4;
 const MAX_SAMPLE_LENGTH = 5;
 /** Around the text that the coarse pass found, in box heights: that pass misses lone digits. */
 const TEXT_AREA_MARGIN = 6;
-/** Recognition takes about 0.1 s a box, so more would not fit in the response timeout. */
-const MAX_BOX_COUNT = 400;
+/** Recognizing more than either would take over half of the response timeout. The length is in box heights. */
+const MAX_BOX_COUNT = 500;
+const MAX_TEXT_LENGTH = 1500;
 
 type Point = { x: number; y: number };
 /** Top left, top right, bottom right, bottom left. */
@@ -128,7 +129,7 @@ async function recognizeQuad({ recognize }: OcrEngine, page: Image, quad: Quad):
   };
 }
 
-/** Returns undefined for a page with more than `MAX_BOX_COUNT` text boxes. */
+/** Returns undefined for a page over `MAX_BOX_COUNT` or `MAX_TEXT_LENGTH`. */
 export async function recognizePage(
   engine: OcrEngine,
   { width, height, data }: GrayscaleImage,
@@ -136,7 +137,8 @@ export async function recognizePage(
   const page = await cropTextArea(engine, new Image(width, height, 1, data));
   if (!page) return [];
   const quads = await detectQuads(engine, page, FINE_SIDE_PX);
-  if (quads.length > MAX_BOX_COUNT) return undefined;
+  const textLength = quads.reduce((sum, quad) => sum + getWidth(quad) / getHeight(quad), 0);
+  if (quads.length > MAX_BOX_COUNT || textLength > MAX_TEXT_LENGTH) return undefined;
   const boxes: TextBox[] = [];
   for (const quad of quads) boxes.push(await recognizeQuad(engine, page, quad));
   return boxes.filter(({ characters }) => characters.length > 0);

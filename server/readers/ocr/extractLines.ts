@@ -1,47 +1,20 @@
 import type { RowReading } from '../../../lib/lists/model';
 import { readRows } from '../../../lib/lists/readRows';
-import { readHeaderCell } from '../../../lib/lists/tables/header';
-import { hasMitre } from '../../../lib/projects/endCuts';
 import type { ScanKind, ScanLine } from '../../../lib/scan/contract';
-import { createTable, findHeaderWords } from './columns';
+import { correctCurl } from './curl';
 import { correctPerspective } from './perspective';
-import { repairValueText } from './repairText';
-import { groupRows, joinWords, type Row, type Word } from './rows';
+import { groupRows } from './rows';
+import { type Section, splitSections } from './sections';
 import type { TextBox } from './textBox';
+import { isUncertain } from './uncertainty';
 
-const MIN_DIGIT_CONFIDENCE = 0.9;
-const MIN_PLAUSIBLE_LENGTH_MM = 25;
-const ZERO_QUANTITY = /^0(?:[.,]0+)?$/;
+const ZERO_QUANTITY = /^0(?:[.,]0+)?(?: ?\p{L}+)?$/u;
+const SIZE_PATTERN = /\d ?x ?\d/i;
 
-type Cell = { text: string; confidence: number };
-/** Without `titles`, each row is a note of one cell. */
-type Section = { titles: string[]; rows: Cell[][] };
-
-function createCell(words: Word[]): Cell {
-  return {
-    text: repairValueText(joinWords(words)),
-    confidence: Math.min(1, ...words.map(({ confidence }) => confidence)),
-  };
-}
-
-/** Each header starts a section. The first also covers the rows above it, as a drawing's parts list reads upwards. */
-function splitSections(rows: Row[]): Section[] {
-  const headers = rows.flatMap((row, index) => {
-    const words = findHeaderWords(row);
-    return words ? [{ words, index }] : [];
-  });
-  if (headers.length === 0) return [{ titles: [], rows: rows.map((row) => [createCell(row)]) }];
-  return headers.map(({ words, index }, sectionIndex) => {
-    const rowsAbove = sectionIndex === 0 ? rows.slice(0, index) : [];
-    const bodyRows = [...rowsAbove.reverse(), ...rows.slice(index + 1, headers[sectionIndex + 1]?.index)];
-    const { titles, splitRow } = createTable(words, bodyRows);
-    return { titles, rows: bodyRows.map((row) => splitRow(row).map(createCell)) };
-  });
-}
-
-/** An address, a dimension or a title block also has numbers, but not the parts of a line. */
+/** An address, a dimension or a title block also has numbers, but not two of the three parts of a line. */
 function isLine({
   skipReason,
+  sourceText,
   fields,
   profile,
   candidates,
@@ -50,53 +23,38 @@ function isLine({
   isQuantityAssumed,
 }: RowReading): boolean {
   // A delivery note lists a back order with 0 delivered.
-  if (skipReason || ZERO_QUANTITY.test(fields.quantityText ?? '')) return false;
-  const parts = [candidates.length > 0, lengthMm !== null, quantity !== null && !isQuantityAssumed];
+  if (ZERO_QUANTITY.test(fields.quantityText ?? '')) return false;
+  const parts = [
+    candidates.length > 0 || SIZE_PATTERN.test(sourceText),
+    lengthMm !== null,
+    quantity !== null && !isQuantityAssumed,
+  ];
+  // A misread name can make a line look like plain text, and a line that is left out cannot be reviewed.
+  if (skipReason) return skipReason === 'text' && parts.every(Boolean);
   return profile !== null || parts.filter(Boolean).length >= 2;
 }
 
-/** Whether the values suggest a misread that the model's confidence would not show. */
-function isSuspect({ problems, isQuantityAssumed, hasBareLength, lengthMm, profile, endCuts }: RowReading): boolean {
-  return (
-    problems.length > 0 ||
-    // The detector can miss a lone digit.
-    isQuantityAssumed ||
-    // Foot and inch marks can vanish, and "m" can be read as "mm".
-    (hasBareLength && profile?.sizing === 'US') ||
-    (lengthMm ?? 0) < MIN_PLAUSIBLE_LENGTH_MM ||
-    // Most misread sizes are valid custom sizes.
-    profile?.isCustom === true ||
-    // The response has no field for end cuts.
-    hasMitre(endCuts)
-  );
-}
-
-function hasDoubtfulDigit({ fields }: RowReading, cells: Cell[]): boolean {
-  const values = [fields.designation, fields.lengthText, fields.quantityText];
-  const usedCells = cells.filter(({ text }) =>
-    values.some((value) => value && (text.includes(value) || value.includes(text))),
-  );
-  return usedCells.some(({ confidence }) => confidence < MIN_DIGIT_CONFIDENCE);
-}
-
 function readSection({ titles, rows }: Section, kind: ScanKind): ScanLine[] {
-  const roles = titles.map((title) => readHeaderCell(title).role);
-  // If the title of the delivered column was misread, the row reader takes the ordered quantity.
-  const hasOrderedQuantity = kind === 'delivery' && roles.includes('ordered') && !roles.includes('delivered');
-  const readings = readRows([titles, ...rows.map((cells) => cells.map(({ text }) => text))], {
-    quantityKind: kind === 'delivery' ? 'delivered' : 'ordered',
+  const cellTexts = rows.map(({ cells }) => cells.map(({ text }) => text));
+  const quantityKind = kind === 'delivery' ? 'delivered' : 'ordered';
+  const readings = readRows([titles, ...cellTexts], { quantityKind }).filter(isLine);
+  // Text without a single profile is no list, and must not cost a scan.
+  if (!readings.some(({ profile }) => profile)) return [];
+  return readings.map((reading) => {
+    // `rowNumber` is one-based, and counts the titles.
+    const row = rows[reading.rowNumber - 2];
+    return {
+      designation: reading.fields.designation,
+      lengthMm: reading.lengthMm,
+      quantity: reading.quantity,
+      grade: reading.fields.gradeText || null,
+      uncertain: !row || isUncertain(reading, row, titles, kind),
+    };
   });
-  return readings.filter(isLine).map((reading) => ({
-    designation: reading.fields.designation,
-    lengthMm: reading.lengthMm,
-    quantity: reading.quantity,
-    grade: reading.fields.gradeText || null,
-    // Row 1 holds the titles.
-    uncertain: hasOrderedQuantity || isSuspect(reading) || hasDoubtfulDigit(reading, rows[reading.rowNumber - 2] ?? []),
-  }));
 }
 
 /** Rebuilds the rows and cells of a page, and reads them with the row reader of pasted lists. */
 export function extractLines(boxes: TextBox[], kind: ScanKind): ScanLine[] {
-  return splitSections(groupRows(correctPerspective(boxes))).flatMap((section) => readSection(section, kind));
+  const rows = groupRows(correctCurl(correctPerspective(boxes)));
+  return splitSections(rows).flatMap((section) => readSection(section, kind));
 }

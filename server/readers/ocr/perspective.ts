@@ -1,5 +1,6 @@
+import { getCenterX } from './spans';
 import { getMedian } from './statistics';
-import { getCenterX, type TextBox } from './textBox';
+import type { TextBox } from './textBox';
 
 /** What a camera tilt of about 25° leaves after deskewing. */
 const MAX_SLOPE = 0.14;

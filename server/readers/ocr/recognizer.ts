@@ -30,6 +30,18 @@ export type Recognizer = (crop: Image) => Promise<Character[]>;
 /** The model's output classes for each supported character. The empty string is the CTC blank. */
 type Alphabet = Map<string, number[]>;
 
+type Candidate = Pick<Character, 'text' | 'confidence'>;
+/** The model's output for one narrow slice of the crop. */
+type Step = Character & { likeliestDigit: Candidate };
+
+function isDigit({ text }: Candidate): boolean {
+  return text >= '0' && text <= '9';
+}
+
+function isGap({ text }: Candidate): boolean {
+  return text === '' || text === ' ';
+}
+
 function createAlphabet(dictionary: string): Alphabet {
   const alphabet: Alphabet = new Map([['', [0]]]);
   [...dictionary.trimEnd().split('\n'), ' '].forEach((entry, index) => {
@@ -39,37 +51,54 @@ function createAlphabet(dictionary: string): Alphabet {
   return alphabet;
 }
 
-function findLikeliestCharacter(
-  probabilities: Float32Array,
-  alphabet: Alphabet,
-): Pick<Character, 'text' | 'confidence'> {
-  let best = { text: '', confidence: 0 };
-  for (const [text, classIndexes] of alphabet) {
-    const confidence = classIndexes.reduce((sum, index) => sum + (probabilities[index] ?? 0), 0);
-    if (confidence > best.confidence) best = { text, confidence };
-  }
-  return best;
+function findLikeliest(candidates: Candidate[]): Candidate {
+  return candidates.reduce((best, candidate) => (candidate.confidence > best.confidence ? candidate : best));
+}
+
+function listSteps(output: Tensor, alphabet: Alphabet, widthRatio: number): Step[] {
+  const [, stepCount = 0, classCount = 0] = output.dims;
+  const probabilities = output.data as Float32Array;
+  return Array.from({ length: stepCount }, (_, stepIndex) => {
+    const candidates = Array.from(alphabet, ([text, classIndexes]) => ({
+      text,
+      confidence: classIndexes.reduce((sum, index) => sum + (probabilities[stepIndex * classCount + index] ?? 0), 0),
+    }));
+    return {
+      ...findLikeliest(candidates),
+      x: ((stepIndex + 0.5) / stepCount) * widthRatio,
+      spaceProbability: candidates.find(({ text }) => text === ' ')?.confidence ?? 0,
+      likeliestDigit: findLikeliest(candidates.filter(isDigit)),
+    };
+  });
 }
 
 /** Greedy CTC decoding. paddleocr's own decoder returns only a mean confidence, which hides one doubtful digit. */
-function decodeCharacters(output: Tensor, alphabet: Alphabet, widthRatio: number): Character[] {
-  const [, stepCount = 0, classCount = 0] = output.dims;
+function decodeSteps(steps: Step[]): Character[] {
   const characters: Character[] = [];
-  let current: Character | undefined;
   let spaceProbability = 0;
-  for (let step = 0; step < stepCount; step++) {
-    const probabilities = (output.data as Float32Array).subarray(step * classCount, (step + 1) * classCount);
-    const { text, confidence } = findLikeliestCharacter(probabilities, alphabet);
-    // The last class is the space.
-    spaceProbability = Math.max(spaceProbability, probabilities.at(-1) ?? 0);
-    if (text === current?.text) {
-      current.confidence = Math.max(current.confidence, confidence);
-      continue;
+  steps.forEach((step, index) => {
+    const { text, x, confidence } = step;
+    const previous = characters.at(-1);
+    spaceProbability = Math.max(spaceProbability, step.spaceProbability);
+    if (isGap(step)) return;
+    if (previous && text === steps[index - 1]?.text) {
+      previous.confidence = Math.max(previous.confidence, confidence);
+      return;
     }
-    current = { text, confidence, x: ((step + 0.5) / stepCount) * widthRatio, spaceProbability };
-    if (text.trim() === '') continue;
-    characters.push(current);
+    characters.push({ text, x, confidence, spaceProbability });
     spaceProbability = 0;
+  });
+
+  // A digit that was dropped leaves some probability in a gap. It lowers the confidence of its neighbours.
+  for (const { x, likeliestDigit } of steps.filter(isGap)) {
+    const neighbours = [
+      characters.findLast((character) => character.x < x),
+      characters.find((character) => character.x > x),
+    ];
+    if (neighbours.some((neighbour) => neighbour?.text === likeliestDigit.text)) continue;
+    for (const neighbour of neighbours) {
+      if (neighbour) neighbour.confidence = Math.min(neighbour.confidence, 1 - likeliestDigit.confidence);
+    }
   }
   return characters;
 }
@@ -85,6 +114,6 @@ export async function createRecognizer(modelPath: string, dictionaryPath: string
       .padding({ right: inputWidth - textWidth, color: [MID_GRAY, MID_GRAY, MID_GRAY] })
       .tensor({ mean_values: [MID_GRAY, MID_GRAY, MID_GRAY], norm_values: [1 / MID_GRAY, 1 / MID_GRAY, 1 / MID_GRAY] });
     const outputs = await session.run({ x: new Tensor('float32', values, [1, 3, INPUT_HEIGHT_PX, inputWidth]) });
-    return Object.values(outputs).flatMap((output) => decodeCharacters(output, alphabet, inputWidth / textWidth));
+    return Object.values(outputs).flatMap((output) => decodeSteps(listSteps(output, alphabet, inputWidth / textWidth)));
   };
 }

@@ -6,15 +6,17 @@ const REPAIRS: [RegExp, string][] = [
   // Table rules.
   [/[|_]+/g, ' '],
   // Grades: "5355]2", "S275JOH", "HEB160S235JR".
-  [/[S5$] ?(235|275|355) ?[J\]3] ?([R02O])/g, ' S$1J$2'],
+  [/[S5$] ?(235|275|355) ?[J\]] ?1?([R02O])/g, ' S$1J$2'],
+  [/S(235|275|355)[13]?([R02O]H?)\b/g, ' S$1J$2'],
   [/(?<=\d)S(235|275|355)\b/g, ' S$1'],
   [/(?<=S\d{3}J)O/g, '0'],
   [/(?<=S\d{3}J[R02]) H\b/g, 'H'],
   [/(?<=\d)(A(?:36|53|500|572|992))(?!\d)/g, ' $1'],
-  // A space before a decimal sign.
+  // Spaces inside a number or a size: "70x 70 x3 ,6".
+  [/(?<=\p{L} ?[\d.,]+x) (?=\d{1,3}(?!\d))|(?<=\d) (?=x\d)/giu, ''],
   [/(?<=\d) (?=[.,]\d)/g, ''],
   // The diameter sign: "Rond 012".
-  [/(?<=[A-Za-z]{2} ?)[0O](?=[1-9])/g, ' Ø'],
+  [/(?<=[A-Za-z]{2} ?)[0OQ](?=[1-9])/g, ' Ø'],
   // Feet and inches: 1'-11 7/8°, 28-10" and 28'-111/8".
   [/(?<='-\d\d?|\d\/(?:[248]|16))°/g, '"'],
   [/(?<![\dx/-])(\d\d?)-(?=\d\d?(?: \d\d?\/\d\d?)?")/gi, "$1'-"],
@@ -25,12 +27,14 @@ const REPAIRS: [RegExp, string][] = [
   [/(?<=[a-z].*\d) ?- ?(\d{3,}(?: ?mm)?|\d\d?'[-\d/ ]+") ?- ?(?=\d)/gi, ' - $1 - '],
   // The spaces in "2x W14X30 L=2000" and "8 st L50x5".
   [/^\d+(?:x(?=[A-Za-z])| ?(?:st|Stk|pcs|uds|off)(?=[A-Z]))/g, '$& '],
-  [/(?<=\d)(?=L=)/g, ' '],
+  [/(?<=\S)(?=L=)/g, ' '],
 ];
 
 /** What the model returns, and what may have been printed. It knows few accents: ü arrives as i, and ó as 6. */
 const LETTER_CONFUSIONS: [string, string][] = [
   ['0', 'o'],
+  ['0', 'q'],
+  ['o', 'q'],
   ['6', 'o'],
   ['1', 'i'],
   ['1', 'l'],
@@ -41,6 +45,7 @@ const LETTER_CONFUSIONS: [string, string][] = [
   ['ii', 'u'],
   ['rn', 'm'],
   ['r', 't'],
+  ['v', 'y'],
   ['j', 'ij'],
   ['ji', 'ij'],
 ];

@@ -11,13 +11,16 @@ const MAX_WORD_GAP = 0.9;
 /** The model drops most spaces, so an unlikely one counts too. */
 const MIN_SPACE_PROBABILITY = 0.06;
 
-/** `confidence` is the lowest of the word's digits. A wrong letter shows as an unknown name instead. */
+/** Digits, and the letters that tell HEA from HEB or IPE from UPN. Any other misread gives an unknown name. */
+const CRITICAL_CHARACTER = /[\dABEIMNU]/;
+
+/** `confidence` is the lowest of the word's critical characters. */
 export type Word = Bounds & { text: string; confidence: number };
 /** From left to right. */
 export type Row = Word[];
 
 /** Starts a new group wherever `isBoundary` holds for two neighbours. */
-function splitSequence<Item>(items: Item[], isBoundary: (previous: Item, next: Item) => boolean): Item[][] {
+export function splitSequence<Item>(items: Item[], isBoundary: (previous: Item, next: Item) => boolean): Item[][] {
   const groups: Item[][] = [];
   items.forEach((item, index) => {
     const previous = items[index - 1];
@@ -36,10 +39,12 @@ function splitIntoWords({ characters, y, height }: TextBox): Word[] {
   return groups.map((group) => {
     const xs = group.map(({ x }) => x);
     // A leading 0 is a diameter sign, which the model does not know.
-    const digits = group.filter(({ text }, index) => (index === 0 ? /[1-9]/ : /\d/).test(text));
+    const criticalCharacters = group.filter(
+      ({ text }, index) => CRITICAL_CHARACTER.test(text) && (index > 0 || text !== '0'),
+    );
     return {
       text: group.map(({ text }) => text).join(''),
-      confidence: Math.min(1, ...digits.map(({ confidence }) => confidence)),
+      confidence: Math.min(1, ...criticalCharacters.map(({ confidence }) => confidence)),
       left: Math.min(...xs) - HALF_CHARACTER_WIDTH * height,
       right: Math.max(...xs) + HALF_CHARACTER_WIDTH * height,
       y,
@@ -65,6 +70,10 @@ function appendBox(row: TextBox[], box: TextBox): void {
   else row[row.length - 1] = { ...box, left: last.left, characters: [...last.characters, ...newCharacters] };
 }
 
+export function getRowY(row: Row): number {
+  return getMedian(row.map(({ y }) => y));
+}
+
 /** Chains each box to its left neighbour, so that a row can follow curled paper or a handwritten line. */
 export function groupRows(boxes: TextBox[]): Row[] {
   const rows: TextBox[][] = [];
@@ -74,7 +83,6 @@ export function groupRows(boxes: TextBox[]): Row[] {
     if (nearestRow) appendBox(nearestRow, box);
     else rows.push([box]);
   }
-  const getRowY = (row: Row): number => getMedian(row.map(({ y }) => y));
   return rows.map((row) => row.flatMap(splitIntoWords)).sort((first, second) => getRowY(first) - getRowY(second));
 }
 

@@ -1,3 +1,5 @@
+import type { Span } from './spans';
+
 export type Character = {
   text: string;
   /** Of the character's centre. */
@@ -8,11 +10,7 @@ export type Character = {
 };
 
 /** In pixels of the upright page. `y` is the vertical centre. */
-export type Bounds = { left: number; right: number; y: number; height: number };
+export type Bounds = Span & { y: number; height: number };
 
 /** One run of text, as the detector found it. It can be part of a cell, or span several. */
 export type TextBox = Bounds & { characters: Character[] };
-
-export function getCenterX({ left, right }: Pick<Bounds, 'left' | 'right'>): number {
-  return (left + right) / 2;
-}
