@@ -1,6 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 /** Packages that ship only ES modules or untranspiled source. */
-const ESM_PACKAGES = 'three|kysely|lucide|@gorhom|@shopify|@hookform|react-error-boundary|@exodus|jose|@peculiar';
+const ESM_PACKAGES = 'three|kysely|lucide|@gorhom|@shopify|@hookform|react-error-boundary|@exodus|jose|@peculiar|asn1js';
 
 function createNodeProject(directory) {
   return {
