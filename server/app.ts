@@ -66,6 +66,8 @@ export async function createApp(dependencies: ScanDependencies, options: HttpOpt
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const code = getErrorCode(error);
     if (code === 'unavailable') logFailure(request.log, 'Request', error);
+    // Fastify would close the connection, and a client that is still uploading would never see the response.
+    if (code === 'too_large') reply.removeHeader('connection');
     return refuseRequest(reply, code);
   });
 

@@ -12,6 +12,6 @@ export class ScanError extends Error {
 export function logFailure(log: FastifyBaseLogger, operation: string, error: unknown): void {
   const { code, status } = Object(error) as { code?: unknown; status?: unknown };
   const type = error instanceof Error ? error.constructor.name : typeof error;
-  const stack = error instanceof Error ? error.stack?.replace(error.message, '') : undefined;
+  const stack = error instanceof Error ? error.stack?.replace(error.message, '').match(/(?<=^ +at ).+/gm) : undefined;
   log.error({ type, code, status, stack }, `${operation} failed`);
 }

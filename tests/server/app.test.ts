@@ -28,7 +28,7 @@ test.each([
   ['a PNG of 32 × 60,000 pixels', 'bad_image', () => createImage(32, 60_000).png().toBuffer()],
   ['a JPEG over 25 megapixels', 'too_large', () => createImage(5001, 5000).jpeg().toBuffer()],
   ['a file over 4 MB', 'too_large', () => Buffer.alloc(4_000_001)],
-  ['a file that makes the body over 6 MB', 'too_large', () => Buffer.alloc(4_600_000)],
+  ['a file of 30 MB', 'too_large', () => Buffer.alloc(30_000_000)],
 ])('%s is refused as %s without a read', async (_description, error, createFile) => {
   const { sendScan, reader } = await startTestApp();
   expect(await sendScan({ image: (await createFile()).toString('base64') })).toMatchObject({ error });

@@ -75,6 +75,12 @@ function mergeWrappedRows(rows: SectionRow[]): SectionRow[] {
   return mergedRows;
 }
 
+/** A lone text that names no profile, such as a dimension or "4x Ø18" above a parts list. */
+function isAnnotation({ cells }: SectionRow): boolean {
+  const [cell, ...otherCells] = cells.filter(({ text }) => text !== '');
+  return otherCells.length === 0 && !readNote(cell?.text ?? '')?.profile;
+}
+
 /** Each header starts a section. The first also covers the rows above it, as a drawing's parts list reads upwards. */
 export function splitSections(rows: Row[]): Section[] {
   const headers = findHeaders(rows);
@@ -84,9 +90,7 @@ export function splitSections(rows: Row[]): Section[] {
     const rowsBelow = rows.slice(header.endIndex, headers[index + 1]?.startIndex);
     const { titles, splitRow } = findColumns(header, [...rowsAbove, ...rowsBelow]);
     const createTableRow = (row: Row): SectionRow => createRow(row, splitRow(row));
-    return {
-      titles,
-      rows: [...rowsAbove.map(createTableRow).reverse(), ...mergeWrappedRows(rowsBelow.map(createTableRow))],
-    };
+    const tableRows = [...rowsAbove.map(createTableRow).reverse(), ...mergeWrappedRows(rowsBelow.map(createTableRow))];
+    return { titles, rows: tableRows.filter((row) => !isAnnotation(row)) };
   });
 }

@@ -23,12 +23,12 @@ export function readFixture(name: string) {
   return { ...JSON.parse(readFileSync(`${path}.json`, 'utf8')), image: readFileSync(`${path}.jpg`, 'base64') };
 }
 
-/** Throws unless the response matches the contract. A string is sent as it is. */
+/** Throws unless the response matches the contract. A string or Buffer is sent as it is. */
 export async function postScan(serverUrl: string, request: object | string, signal?: AbortSignal) {
   const response = await fetch(serverUrl + SCAN_PATH, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
-    body: typeof request === 'string' ? request : JSON.stringify(request),
+    body: typeof request === 'string' || Buffer.isBuffer(request) ? request : JSON.stringify(request),
     signal,
   });
   const retryAfter = response.headers.get('retry-after');

@@ -37,6 +37,7 @@ describe('rows', () => {
 
   test('leave out the balloons and dimensions of a drawing', () => {
     const page = `
+                                    4x 018
       7          Qty    Profile     Length
       4800       3      IPE 200     6000            C
       2          14     HEA 160     3450`;
