@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useLocale, useSettings } from '@/contexts/SettingsContext';
+import { useLocale } from '@/contexts/SettingsContext';
 import { useStore } from '@/contexts/StoreContext';
 import { useAction } from '@/hooks/useAction';
 import { deleteRestorePoint, type RestorePoint } from '@/lib/backup';
@@ -13,12 +13,11 @@ type RestorePointListProps = { restorePoints: RestorePoint[]; onSelect: (restore
 export function RestorePointList({ restorePoints, onSelect }: RestorePointListProps): ReactElement {
   const store = useStore();
   const { files } = useServices();
-  const { language } = useSettings();
   const { translate, formatter } = useLocale();
   const confirm = useConfirm();
 
   const formatTime = ({ createdAtMs }: RestorePoint): string => {
-    const timeOfDay = new Date(createdAtMs).toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit' });
+    const timeOfDay = new Date(createdAtMs).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
     return `${formatter.formatDate(createdAtMs)}, ${timeOfDay}`;
   };
   const remove = useAction('free', async (restorePoint: RestorePoint) => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { Checkout, CheckoutResult } from '@/hooks/billing/useCheckout';
+import { type Entitlement, ownsProduct } from '@/lib/billing';
 import { Banner, Button, type Tone } from '../ui';
 
 type ShownResult = Exclude<CheckoutResult, 'cancelled'>;
@@ -19,17 +20,19 @@ const RESULT_TONES: Record<ShownResult, Tone> = {
   notStored: 'error',
 };
 
-function selectShownResult({ result, priceStatus }: Checkout, isPaymentPending: boolean): ShownResult | undefined {
-  // A cancellation needs no message, and a pending payment is shown only for as long as it is stored.
-  if (result && result !== 'cancelled' && result !== 'pending') return result;
+function selectShownResult({ lastAnswer, priceStatus }: Checkout, entitlement?: Entitlement): ShownResult | undefined {
+  if (lastAnswer && lastAnswer.result !== 'cancelled') {
+    const isApproved = lastAnswer.result === 'pending' && entitlement && ownsProduct(entitlement, lastAnswer.request);
+    return isApproved ? 'purchased' : lastAnswer.result;
+  }
   if (priceStatus === 'unreachable') return 'unreachable';
-  return isPaymentPending ? 'pending' : undefined;
+  return entitlement?.pendingProductId ? 'pending' : undefined;
 }
 
 /** The store's latest answer. */
 export function CheckoutStatus({ checkout }: { checkout: Checkout }): ReactNode {
   const { translate } = useLocale();
-  const result = selectShownResult(checkout, Boolean(useEntitlement().data?.pendingProductId));
+  const result = selectShownResult(checkout, useEntitlement().data);
   if (!result) return null;
   return (
     <Banner testID="checkout-status" tone={RESULT_TONES[result]} message={translate(`billingResult.${result}`)}>

@@ -1,10 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { Checkout } from '@/hooks/billing/useCheckout';
 import type { Entitlement } from '@/lib/billing';
 import { PACK_PRODUCT_IDS, PACK_TIERS, type PackTier } from '@/lib/scan/contract';
-import { Banner, Card, ListRow, NO_VALUE, Tag, Text, useColors } from '../ui';
+import { Banner, Card, Icon, ListRow, NO_VALUE, Tag, Text, TOUCH_TARGET, useColors } from '../ui';
 
 type PackListProps = { entitlement: Entitlement; checkout: Checkout };
 
@@ -28,6 +30,13 @@ function PackRow({ tier, entitlement, checkout }: PackListProps & { tier: PackTi
       leading={checkout.activeRequest === productId ? <ActivityIndicator aria-hidden color={colors.accent} /> : null}
       value={price ?? NO_VALUE}
       valueCaption={translate('billing.perMonth')}
+      accessory={
+        isOwned ? (
+          <View style={styles.ownedMark}>
+            <Icon icon={tier === packTier ? Check : Clock} color="textMuted" size={20} />
+          </View>
+        ) : null
+      }
       hasChevron={canPurchase}
       onPress={canPurchase ? () => checkout.purchase(productId) : undefined}
     >
@@ -58,3 +67,5 @@ export function PackList({ entitlement, checkout }: PackListProps): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({ ownedMark: { width: TOUCH_TARGET, alignItems: 'center' } });

@@ -13,6 +13,7 @@ import { useAction } from '../useAction';
 
 export type CheckoutResult = PurchaseResult | RestoreResult | 'notStored';
 type CheckoutRequest = ProductId | 'restore';
+type CheckoutAnswer = { request: CheckoutRequest; result: CheckoutResult };
 
 export type Checkout = {
   /** The store's own price, or undefined while there is none. */
@@ -23,27 +24,28 @@ export type Checkout = {
   restore: () => void;
   /** What the store is working on. */
   activeRequest: CheckoutRequest | undefined;
-  result: CheckoutResult | undefined;
+  lastAnswer: CheckoutAnswer | undefined;
 };
 
 /** Prices, purchase and restore. Results are state and not toasts, which a dialog would cover. */
 export function useCheckout(): Checkout {
   const store = useStore();
   const { billing } = useServices();
-  const [latest, setLatest] = useState<{ request: CheckoutRequest; result?: CheckoutResult }>();
+  const [lastRequest, setLastRequest] = useState<CheckoutRequest>();
+  const [lastAnswer, setLastAnswer] = useState<CheckoutAnswer>();
   // 'static' exempts the store from the refresh that follows every action.
   const products = useQuery({ queryKey: ['products'], queryFn: () => billing.getProducts(), staleTime: 'static' });
 
   const action = useAction('free', async (request: CheckoutRequest) => {
-    setLatest({ request });
+    setLastRequest(request);
     try {
       const result = await (request === 'restore'
         ? restorePurchases(store, billing)
         : purchaseProduct(store, billing, request));
-      setLatest({ request, result });
+      setLastAnswer({ request, result });
     } catch (error) {
       console.error(`Storing the result of ${request} failed`, error);
-      setLatest({ request, result: 'notStored' });
+      setLastAnswer({ request, result: 'notStored' });
     }
   });
   const startRequest = (request: CheckoutRequest): void => {
@@ -55,12 +57,12 @@ export function useCheckout(): Checkout {
     getPrice: (productId) => products.data?.find(({ id }) => id === productId)?.displayPrice,
     priceStatus: products.isFetching ? 'loading' : settledPriceStatus,
     reloadPrices() {
-      setLatest(undefined);
+      setLastAnswer(undefined);
       void products.refetch();
     },
     purchase: startRequest,
     restore: () => startRequest('restore'),
-    activeRequest: action.isPending ? latest?.request : undefined,
-    result: action.isPending ? undefined : latest?.result,
+    activeRequest: action.isPending ? lastRequest : undefined,
+    lastAnswer: action.isPending ? undefined : lastAnswer,
   };
 }

@@ -1,6 +1,7 @@
 import { runTransaction, type Store } from '../db';
 import type { EntitlementRow } from '../db/tables/billing';
 import { FREE_SCAN_COUNT, type ScanBalance } from '../scan/contract';
+import { findPackTier, UNLOCK_PRODUCT_ID } from './products';
 import { computeTrialUsedMs, countTrialDaysLeft } from './trial';
 
 export type Entitlement = EntitlementRow & {
@@ -51,6 +52,11 @@ export async function loadEntitlement(store: Store): Promise<Entitlement> {
     trialDaysLeft,
     scansLeft: row.freeScansLeft + row.packScansLeft,
   };
+}
+
+export function ownsProduct({ status, packTier }: Entitlement, productId: string): boolean {
+  if (productId === UNLOCK_PRODUCT_ID) return status === 'unlocked';
+  return packTier !== null && packTier === findPackTier(productId);
 }
 
 export function updateEntitlement(

@@ -1,4 +1,4 @@
-export { dismissTrialNotice, type Entitlement, loadEntitlement, saveScanBalance } from './entitlement';
+export { dismissTrialNotice, type Entitlement, loadEntitlement, ownsProduct, saveScanBalance } from './entitlement';
 export * from './products';
 export * from './purchases';
 export type * from './services';

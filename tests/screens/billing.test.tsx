@@ -53,3 +53,15 @@ test('an invalid form shows its error instead of the paywall', async () => {
   expect(await screen.findByText(/Type a name/)).toBeVisible();
   expect(screen.queryByText('Your free trial has ended')).toBeNull();
 });
+
+test('a pending payment stays explained although the store does not list it, as with Ask to Buy', async () => {
+  const customer = await createCustomer();
+  customer.billing.purchase = async () => ({ status: 'pending' });
+  await renderForCustomer('/purchases', customer);
+  fireEvent.press(await screen.findByRole('button', { name: 'Unlock for €39.99' }));
+  await screen.findByTestId('checkout-status');
+  // With nothing to approve, this only triggers a sync.
+  await act(async () => customer.billing.approvePending());
+  expect(customer.storage.dumpRows().entitlement).toMatchObject([{ pendingProductId: null }]);
+  expect(screen.getByTestId('checkout-status')).toHaveTextContent(/waiting for your payment/);
+});
