@@ -11,6 +11,7 @@ function countContents(rows: BackupRows): [MessageKey, number][] {
     ['backupContents.plans', rows.cuttingPlan.length],
     ['backupContents.offcuts', rows.offcut.reduce((offcutCount, { quantity }) => offcutCount + quantity, 0)],
     ['backupContents.plates', rows.plate.length],
+    ['backupContents.calculations', rows.savedCalculation.length],
     ['backupContents.suppliers', rows.supplier.length],
     ['backupContents.requests', rows.request.length],
     ['backupContents.deliveries', rows.delivery.length],

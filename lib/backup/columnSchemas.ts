@@ -101,6 +101,7 @@ export const COLUMN_SCHEMAS: { [Table in BackupTable]: ColumnSchemas<BackupRow<T
     id,
     toolId: z.enum(TOOL_IDS),
     name: text,
+    // `validateBackup` checks the values against their tool.
     valuesJson: createJsonSchema(z.unknown()),
     savedAtMs: timeMs,
   },

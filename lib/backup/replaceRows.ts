@@ -4,7 +4,7 @@ import { raiseReferenceCounter } from '../requests/references';
 import { BackupRefusedError, type BackupRow, type BackupRows, countRows } from './backup';
 import { COLUMN_SCHEMAS } from './columnSchemas';
 import { type AdvanceProgress, type ProgressListener, splitIntoBatches, trackProgress } from './progress';
-import { listTables, type TableWithPolicy } from './tablePolicies';
+import { BACKUP_TABLES, listTables, type TableWithPolicy } from './tablePolicies';
 
 const ROW_MERGERS: { [Table in TableWithPolicy<'merge'>]: (store: Store, row: BackupRow<Table>) => Promise<void> } = {
   referenceCounter: raiseReferenceCounter,
@@ -50,11 +50,24 @@ export function replaceRows(store: Store, rows: BackupRows, onProgress?: Progres
   return runTransaction(store, (transaction) => writeRows(transaction, rows, advanceProgress));
 }
 
-/** A dry run of `replaceRows`. Throws `BackupRefusedError` if `rows` violate a key or a check of the database. */
-export function testReplaceRows(store: Store, rows: BackupRows, onProgress?: ProgressListener): Promise<void> {
+/** Creates an empty temporary table for each table of a backup. SQLite resolves a name to the temporary table first. */
+async function createTemporaryTables({ db }: Store): Promise<void> {
+  const { rows: definitions } = await sql<{ sql: string }>`
+    select sql from sqlite_schema
+    where tbl_name in (${sql.join(BACKUP_TABLES)}) and (type = 'table' or sql like 'create unique index%')
+    order by type = 'index'`.execute(db);
+  for (const definition of definitions) {
+    await sql.raw(definition.sql.replace(/^CREATE TABLE/, 'CREATE TEMP TABLE')).execute(db);
+  }
+}
+
+/** A dry run of `replaceRows`, in memory. Throws `BackupRefusedError` if `rows` violate a key or a check. */
+export async function testReplaceRows(store: Store, rows: BackupRows, onProgress?: ProgressListener): Promise<void> {
   const advanceProgress = trackProgress('testing', countRows(rows), onProgress);
-  return runTransaction(store, async (transaction) => {
+  await sql`pragma temp_store = memory`.execute(store.db);
+  await runTransaction(store, async (transaction) => {
     await sql`savepoint dryRun`.execute(transaction.db);
+    await createTemporaryTables(transaction);
     await writeRows(transaction, rows, advanceProgress);
     await sql`rollback to dryRun`.execute(transaction.db);
   });

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { settingsSchema } from '../settings';
+import { TOOL_STORAGE_SCHEMAS } from '../tools/storageSchemas';
 import { type Backup, BackupRefusedError, countRows, listReferencedPaths, type UncheckedRows } from './backup';
 import { COLUMN_SCHEMAS } from './columnSchemas';
 import { type ProgressListener, splitIntoBatches, trackProgress } from './progress';
@@ -39,6 +40,9 @@ export async function validateBackup(unchecked: Backup<UncheckedRows>, onProgres
   const backup = unchecked as Backup;
   const settings = Object.fromEntries(backup.rows.setting.map(({ key, valueJson }) => [key, JSON.parse(valueJson)]));
   assertValid(z.partial(settingsSchema).safeParse(settings).success, 'settings');
+  for (const { toolId, valuesJson } of backup.rows.savedCalculation) {
+    assertValid(TOOL_STORAGE_SCHEMAS[toolId].safeParse(JSON.parse(valuesJson)).success, 'savedCalculation.valuesJson');
+  }
   const referencedPaths = listReferencedPaths(backup.rows);
   for (const path of backup.files.keys()) assertValid(referencedPaths.includes(path), `file path ${path}`);
   return backup;

@@ -88,6 +88,7 @@ describe('a backup with a valid checksum is damaged', () => {
     ['supplier', 'language', 'it'],
     ['company', 'logoPath', 'logos/../SQLite/stalo.db'],
     ['plate', 'geometryJson', '{}'],
+    ['savedCalculation', 'valuesJson', '[]'],
     ['planBar', 'piecesJson', '[{"lengthMm":'],
     ['request', 'linesJson', '[{"profileId":"en-ipe-200"}]'],
   ])('if %s.%s is %j', async (table, column, value) => {
