@@ -1,20 +1,10 @@
-import { pickBackupFile, saveBackup } from './support/backup';
+import { listBackupRecords, pickBackupFile, saveBackup } from './support/backup';
 import { setDay } from './support/billing';
 import { takeOutboxEntry } from './support/outbox';
 import { expect, test } from './support/test';
 
-/** Every row and file: all lines but the header and the checksum. */
-function listRecords({ bytes }) {
-  return bytes
-    .toString()
-    .trimEnd()
-    .split('\n')
-    .slice(1, -1)
-    .map((line) => JSON.parse(line));
-}
-
 function listFilledTables(file) {
-  return listRecords(file).flatMap(({ table, rows }) => (rows?.length ? [table] : []));
+  return listBackupRecords(file).flatMap(({ table, rows }) => (rows?.length ? [table] : []));
 }
 
 test('a full workshop is backed up, reset and restored with every row', async ({ app }) => {
@@ -47,7 +37,7 @@ test('a full workshop is backed up, reset and restored with every row', async ({
   await expect(app.getByTestId('backup-outcome')).toContainText('Backup restored');
 
   await app.open('/backup');
-  expect(listRecords(await saveBackup(app))).toEqual(listRecords(original));
+  expect(listBackupRecords(await saveBackup(app))).toEqual(listBackupRecords(original));
   await app.press('Back');
   await app.openTab('Projects');
   await expect(app.getByTestId('project-row')).toHaveText(projectTexts);

@@ -17,3 +17,13 @@ export async function pickBackupFile(app: AppDriver, { name, bytes }: BackupFile
   const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('Restore a backup')]);
   await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: bytes });
 }
+
+/** Every row and file: all lines but the header and the checksum. */
+export function listBackupRecords({ bytes }: BackupFile) {
+  return bytes
+    .toString()
+    .trimEnd()
+    .split('\n')
+    .slice(1, -1)
+    .map((line) => JSON.parse(line));
+}
