@@ -17,7 +17,7 @@ function sendRequest(label: string) {
   return chainSteps(
     openProject('Stair railing'),
     label,
-    'Choose a supplier',
+    /^Supplier: /,
     answerDialog(/^Muster Stahl/),
     'Preview',
     'Send',
