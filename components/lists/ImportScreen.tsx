@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useStore } from '@/contexts/StoreContext';
 import { useListImport } from '@/hooks/lists/useListImport';
+import { suggestProjectName } from '@/lib/lists/importSheet';
 import { addLines, type ProjectContents } from '@/lib/projects';
 import { ListReviewScreen } from './ListReviewScreen';
 import { ListSourceScreen } from './ListSourceScreen';
@@ -26,8 +27,10 @@ export function ImportScreen({ contents }: { contents?: ProjectContents }): Reac
       subtitle={[project?.name, list.fileName].filter(Boolean).join(' · ')}
       rows={list.rows}
       projectId={project?.id}
-      defaultProjectName={list.fileName?.replace(/\.\w+$/, '')}
-      sourceOptions={hasSourceOptions ? <SourceOptions list={list} listImport={listImport} /> : null}
+      defaultProjectName={suggestProjectName(list)}
+      renderSourceOptions={(confirmReset) =>
+        hasSourceOptions ? <SourceOptions list={list} listImport={listImport} confirmReset={confirmReset} /> : null
+      }
       isSourceUnsaved={text.trim() !== ''}
       onChangeSource={listImport.clear}
       saveLines={(target, lines) => addLines(store, target, lines)}

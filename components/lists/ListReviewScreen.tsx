@@ -37,8 +37,8 @@ export type ListReviewScreenProps = Pick<ScreenProps, 'title' | 'subtitle'> & {
   /** Without it, the user names a new project or chooses one. */
   projectId?: string;
   defaultProjectName?: string;
-  /** Controls for how the source is read: above the rows on a phone, beside them when wide. */
-  sourceOptions?: ReactNode;
+  /** Controls for how the source is read. One that discards the corrections awaits `confirmReset` first. */
+  renderSourceOptions?: (confirmReset: () => Promise<boolean>) => ReactNode;
   /** Lays out the rows together with their source, such as a photo. */
   wrapContent?: (content: ReactElement) => ReactElement;
   /** Buttons beside the title. One that navigates away calls `allowLeaving` first. */
@@ -76,7 +76,6 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
     rows,
     projectId,
     defaultProjectName = '',
-    sourceOptions,
     wrapContent,
     isSourceUnsaved = false,
     onChangeSource,
@@ -103,20 +102,22 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
     const row = review.rows[index];
     if (row) sheet.open({ index, row, similarRowCount: listSimilarIndexes(review.rows, index).length });
   };
+  const confirmReset = async (): Promise<boolean> => !review.hasCorrections || confirmDiscard();
   const changeSource = async (): Promise<void> => {
-    if (!review.hasCorrections || (await confirmDiscard())) onChangeSource?.();
+    if (await confirmReset()) onChangeSource?.();
   };
   const addAllLines = useAction('paid', async () => {
-    if (!targetState.validate()) {
-      list.current?.scrollToOffset({ offset: 0 });
-      return;
-    }
     const project = await saveLines(targetState.target, lines);
     allowLeaving();
     router.dismissTo(`/project/${project.id}`);
     showToast({ message: translate('lists.added', { count: lines.length, name: project.name }) });
   });
+  const validateAndAdd = (): void => {
+    if (targetState.validate()) void addAllLines.run();
+    else list.current?.scrollToOffset({ offset: 0 });
+  };
 
+  const sourceOptions = props.renderSourceOptions?.(confirmReset);
   const controls = (
     <>
       {sourceOptions}
@@ -156,7 +157,7 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
         label={translate('lists.add', { count: lines.length })}
         isDisabled={lines.length === 0}
         isBusy={addAllLines.isPending}
-        onPress={addAllLines.run}
+        onPress={validateAndAdd}
       />
     ) : (
       <Button

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { ListImport } from '@/hooks/lists/useListImport';
 import { Button, Card, ListRow, Screen, TextField, useLeaveGuard } from '../ui';
-import { ImportStatus } from './SourceOptions';
+import { ImportStatus } from './ImportStatus';
 
 type ListSourceScreenProps = {
   projectName?: string;

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { ListReview } from '@/hooks/lists/useListReview';
-import { Button, Chips, type Option, SPACE, VirtualList, type VirtualListProps } from '../ui';
+import { Banner, Button, Chips, type Option, SPACE, VirtualList, type VirtualListProps } from '../ui';
 import { ReviewRow } from './ReviewRow';
 
 type RowFilter = 'all' | 'problems' | 'skipped';
@@ -39,6 +39,9 @@ export function ReviewList({ review, header, onSelect, ref }: ReviewListProps): 
       }}
       ListHeaderComponent={
         <View style={styles.margin}>
+          {summary.skippedIndexes.length === rows.length ? (
+            <Banner tone="warning" message={translate('lists.noLines')} />
+          ) : null}
           {header}
           {options.length > 1 ? (
             <Chips label={translate('lists.filter')} options={options} value={filter} onChange={setFilter} />

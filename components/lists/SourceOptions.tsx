@@ -4,6 +4,7 @@ import type { ListImport } from '@/hooks/lists/useListImport';
 import type { ColumnInference, NumberColumns } from '@/lib/lists';
 import type { ImportedList } from '@/lib/lists/importSheet';
 import { Banner, Button, Row, SelectField } from '../ui';
+import { ImportStatus } from './ImportStatus';
 
 type ColumnFieldsProps = { inference: ColumnInference; onChange: (columns: NumberColumns) => void };
 
@@ -43,21 +44,14 @@ function ColumnFields({ inference, onChange }: ColumnFieldsProps): ReactElement 
   );
 }
 
-export function ImportStatus({
-  listImport: { progress, errorMessage },
-}: {
-  listImport: ListImport;
-}): ReactElement | null {
-  const { translate } = useLocale();
-  if (errorMessage) return <Banner tone="error" message={errorMessage} />;
-  return progress === null ? null : (
-    <Banner message={translate('lists.reading', { percent: Math.round(progress * 100) })} />
-  );
-}
+type SourceOptionsProps = { list: ImportedList; listImport: ListImport; confirmReset: () => Promise<boolean> };
 
 /** The choices that were made for the user while reading: the sheet, and columns that no header names. */
-export function SourceOptions({ list, listImport }: { list: ImportedList; listImport: ListImport }): ReactElement {
+export function SourceOptions({ list, listImport, confirmReset }: SourceOptionsProps): ReactElement {
   const { translate } = useLocale();
+  const selectSheet = async (sheetIndex: number): Promise<void> => {
+    if (sheetIndex !== list.sheetIndex && (await confirmReset())) listImport.selectSheet(sheetIndex);
+  };
   return (
     <>
       {list.sheets.length > 1 ? (
@@ -65,7 +59,7 @@ export function SourceOptions({ list, listImport }: { list: ImportedList; listIm
           label={translate('lists.sheet', { number: list.sheetIndex + 1, total: list.sheets.length })}
           options={list.sheets.map(({ name }, index) => ({ value: index, label: name }))}
           value={list.sheetIndex}
-          onChange={listImport.selectSheet}
+          onChange={selectSheet}
         />
       ) : null}
       {list.inference ? <ColumnFields inference={list.inference} onChange={listImport.selectColumns} /> : null}

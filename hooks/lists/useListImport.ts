@@ -40,6 +40,10 @@ export function useListImport(): ListImport {
       if (!(failure instanceof UserError)) console.error('Reading a list failed', failure);
     },
   });
+  // A second file picker cannot open over the first.
+  const startRead: typeof mutate = (loadRequest) => {
+    if (!isPending) mutate(loadRequest);
+  };
   const describeError = (failure: Error): string =>
     failure instanceof UserError ? translate(failure.messageKey, failure.values) : translate('lists.readFailed');
 
@@ -47,20 +51,20 @@ export function useListImport(): ListImport {
     list,
     progress: isPending ? progress : null,
     errorMessage: error && describeError(error),
-    readText: (text) => mutate(async () => ({ sheets: await loadTextSheets(text) })),
+    readText: (text) => startRead(async () => ({ sheets: await loadTextSheets(text) })),
     readClipboard: () =>
-      mutate(async () => {
+      startRead(async () => {
         const text = await getStringAsync();
         if (text.trim() === '') throw new UserError('lists.emptyClipboard');
         return { sheets: await loadTextSheets(text) };
       }),
     readFile: () =>
-      mutate(async () => {
+      startRead(async () => {
         const file = await pickFile();
         return file && { fileName: file.name, sheets: await loadFileSheets(file) };
       }),
-    selectSheet: (sheetIndex) => mutate(async () => list && { ...list, sheetIndex }),
-    selectColumns: (numberColumns) => mutate(async () => list && { ...list, numberColumns }),
+    selectSheet: (sheetIndex) => startRead(async () => list && { ...list, sheetIndex }),
+    selectColumns: (numberColumns) => startRead(async () => list && { ...list, numberColumns }),
     clear: () => setList(null),
   };
 }

@@ -5,6 +5,7 @@ import { readRow } from '@/lib/lists/readRow';
 import {
   applyCorrection,
   type Corrections,
+  createCorrection,
   deriveCorrections,
   mergeCorrections,
   type ReviewSummary,
@@ -44,8 +45,12 @@ export function useListReview(sourceRows: SourceRow[]): ListReview {
     bareUnit,
     setBareUnit,
     correctRow: (index, line, appliesToSimilarRows) => {
+      const row = readings[index];
+      if (!row) return;
       const derived = appliesToSimilarRows ? deriveCorrections(rows, index, line) : [];
-      setCorrections((current) => mergeCorrections(current, [...derived, [index, { line, isExcluded: false }]]));
+      setCorrections((current) =>
+        mergeCorrections(current, [...derived, [index, createCorrection(row, line, bareUnit)]]),
+      );
     },
     excludeRows: (indexes) =>
       setCorrections((current) =>

@@ -28,3 +28,9 @@ export async function importSheet(
   const list = await splitRowsInBatches(sheet.rows, { sizing, numberColumns }, onProgress);
   return { ...list, fileName, sheets, sheetIndex };
 }
+
+/** The file's name or, for a paste, its title. A greeting ends in punctuation and is no title. */
+export function suggestProjectName({ fileName, rows: [firstRow] }: ImportedList): string {
+  if (fileName) return fileName.replace(/\.\w+$/, '');
+  return firstRow?.skipReason === 'text' && !/[,:!?]$/.test(firstRow.sourceText) ? firstRow.sourceText : '';
+}

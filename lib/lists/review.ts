@@ -2,11 +2,20 @@ import { getProfile, type Profile } from '../profiles';
 import type { LineInput } from '../projects';
 import { computeLineMassKg } from '../projects/totals';
 import type { LengthUnit } from '../units';
-import type { RowReading } from './model';
+import type { LineFields, RowReading } from './model';
 import { readRow, toLineInput } from './readRow';
+import { formatEndCutCell } from './values';
 
-/** `line` is a row as the user saved it. `profile` and `gradeCode` were carried over from a row with the same text. */
-export type Correction = { line?: LineInput; profile?: Profile; gradeCode?: string; isExcluded?: boolean };
+export type Correction = {
+  /** The row as the user saved it. */
+  line?: LineInput;
+  /** The unit in which `line` took over a bare length unchanged. Such a length follows a later change of unit. */
+  bareUnit?: LengthUnit;
+  /** Carried over from a row with the same unknown text. */
+  profile?: Profile;
+  gradeCode?: string;
+  isExcluded?: boolean;
+};
 /** By index in the list of rows. */
 export type Corrections = ReadonlyMap<number, Correction>;
 
@@ -19,14 +28,32 @@ export type ReviewSummary = {
   skippedIndexes: number[];
 };
 
+export function createCorrection(row: RowReading, line: LineInput, bareUnit: LengthUnit): Correction {
+  const keepsBareLength = row.hasBareLength && row.lengthMm === line.lengthMm;
+  return { line, bareUnit: keepsBareLength ? bareUnit : undefined, isExcluded: false };
+}
+
+/** The fields of `line`, with the length text of `fields`. */
+function createFieldsFromLine(fields: LineFields, line: LineInput): LineFields {
+  return {
+    ...fields,
+    nameReading: { status: 'found', profile: getProfile(line.profileId) },
+    quantityText: String(line.quantity),
+    gradeText: line.gradeCode,
+    mark: line.mark,
+    endCutsText: line.endCuts.map(formatEndCutCell).join(' / '),
+    splitProblems: [],
+  };
+}
+
 export function applyCorrection(row: RowReading, correction: Correction | undefined, bareUnit: LengthUnit): RowReading {
   if (!correction) return row;
   const { line, profile, gradeCode, isExcluded } = correction;
   const skipReason = isExcluded ? 'excluded' : null;
   if (line) {
-    const { profileId, ...values } = line;
-    const assumptions = { isGradeAssumed: false, isQuantityAssumed: false };
-    return { ...row, ...values, ...assumptions, skipReason, profile: getProfile(profileId), problems: [] };
+    const reading = readRow({ ...row, skipReason, fields: createFieldsFromLine(row.fields, line) }, bareUnit);
+    const hasUnitChanged = correction.bareUnit !== undefined && correction.bareUnit !== bareUnit;
+    return hasUnitChanged ? reading : { ...reading, lengthMm: line.lengthMm, problems: [] };
   }
   const nameReading = profile ? ({ status: 'found', profile } as const) : row.fields.nameReading;
   const fields = { ...row.fields, nameReading, gradeText: gradeCode ?? row.fields.gradeText };

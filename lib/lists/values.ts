@@ -46,3 +46,8 @@ export function parseEndCuts(text: string): EndCuts | null {
 export function formatNumberCell(value: number): string {
   return String(value).replace(/^\d{1,3}\.\d{3}$/, '$&0');
 }
+
+/** Writes an end cut so that `parseEndCuts` reads it back exactly. */
+export function formatEndCutCell({ angleDeg, side }: EndCut): string {
+  return `${angleDeg}° ${side}`;
+}

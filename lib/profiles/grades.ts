@@ -50,11 +50,12 @@ const PLAIN_STEEL = /^(|-|(mild |carbon )?steel|ms|staal|(bau)?stahl|acier|acero
 /** Also matches grades and metals that the catalogue lacks, so that none of them is taken for plain steel. */
 const GRADE_PATTERN = new RegExp(
   `(?<![\\w.,])(?:${[
-    /s ?(?:185|235|275|355|420|450|460|500|690|700)(?: ?(?:j[r02o]|k2|[nmq]l?)[a-z]{0,2})?(?: ?\+ ?(?:ar|n|m|c))?(?!\s?x\s?\d+[.,]\d)/,
+    /s ?(?:185|235|275|355|420|450|460|500|690|700)(?: ?(?:j[r02o]|k2|[nmq]l?)[a-z]{0,2})?(?: ?\+ ?(?:ar|n|m|c))?(?! ?x ?(?:81[.,]4|104)\b)/, // S460x104 is a beam.
     /1\.[04]\d{3}(?! ?m\b)/,
     /(?:aisi|rvs|inox|ss|stainless(?: steel)?|edelstahl)(?:[ -]?3[01][46]l?)?|3[01][46]l|v[24]a/,
     /(?:astm )?a-?(?:36|53|500|513|529|572|588|992|1085)(?:[ -]?(?:gr(?:ade)?\.? ?)?[bc]|(?:-| ?gr(?:ade)?\.? ?)\d\d)?/,
     /(?:(?:en )?aw[ -]?\d{4}|alu(?:mini?um|minio)?(?: 60(?:6[013]|82))?)(?:[ -]?t\d+)?/,
+    /c(?:35|45|60)[er]?|e[23][35]5|\d\d(?:crmo|mncr)s?\d(?:\+qt)?/,
     /corten(?: [ab])?|st\.?(?:37|52)(?:-\d)?|messing|brass|laiton|koper|kupfer|copper/,
   ]
     .map(({ source }) => source)

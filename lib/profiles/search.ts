@@ -1,4 +1,5 @@
 import { type Family, FAMILY_INFO, type Sizing } from './families';
+import { extractGradeText } from './grades';
 import { MATCH_RANKS, type Matches, matchName } from './names/matchName';
 import { type NameQuery, parseName } from './names/parseName';
 import type { Profile } from './profile';
@@ -46,7 +47,8 @@ function listByRank(matches: Matches): Profile[] {
 
 /** Finds profiles by name or dimension, best first. An empty query lists all that the filter allows. */
 export function searchProfiles(text: string, filter: ProfileFilter = {}): Profile[] {
-  const query = parseName(text);
+  // Merchants write the grade into the name: "Flachstahl S235 60x10".
+  const query = parseName(extractGradeText(text).remainder.trim() || text);
   if (query.hasUnknownWord && !query.hasFamilyWord && query.numbers.length === 0) return [];
   const families = filter.family && query.families.includes(filter.family) ? [filter.family] : query.families;
   const [best, other] = matchSizings(text, query, families, filter.sizing ?? 'EN');

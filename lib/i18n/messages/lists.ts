@@ -99,6 +99,13 @@ export const lists = {
     fr: 'Il n’y a pas de texte à coller. Copiez d’abord la liste.',
     es: 'No hay texto que pegar. Copie primero la lista.',
   },
+  noLines: {
+    en: 'There are no lines to add. A line needs a profile and a length. Tap a skipped row to fill them in.',
+    nl: 'Er zijn geen regels om toe te voegen. Een regel heeft een profiel en een lengte nodig. Tik op een overgeslagen rij om ze in te vullen.',
+    de: 'Es gibt keine Zeilen zum Hinzufügen. Eine Zeile braucht Profil und Länge. Tippen Sie auf eine ignorierte Zeile, um sie einzutragen.',
+    fr: 'Il n’y a aucune ligne à ajouter. Il faut un profilé et une longueur. Touchez une ligne ignorée pour les saisir.',
+    es: 'No hay líneas que añadir. Una línea necesita un perfil y una longitud. Toque una fila omitida para indicarlos.',
+  },
   sheet: {
     en: 'Sheet {{number}} of {{total}}',
     nl: 'Werkblad {{number}} van {{total}}',

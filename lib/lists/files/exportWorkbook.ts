@@ -6,6 +6,7 @@ import { formatFullProfileName, getProfile } from '../../profiles';
 import { computeLineMassKg, type EndCut, type Line, type ProjectContents } from '../../projects';
 import type { OutgoingFile } from '../../services';
 import { DISPLAY_UNITS, formatFeetAndInches, type Unit, type UnitSystem } from '../../units';
+import { formatEndCutCell } from '../values';
 
 type Cell = CellObject | string | number | null;
 type ExportLocale = { translate: Translate; units: UnitSystem };
@@ -31,8 +32,8 @@ function appendUnit(label: string, unit: Unit, { units }: ExportLocale): string 
   return `${label} (${DISPLAY_UNITS[unit][units].symbol})`;
 }
 
-function createEndCutCell({ angleDeg, side }: EndCut): Cell {
-  return createTextCell(angleDeg === 0 && side === 'h' ? '' : `${angleDeg}° ${side}`);
+function createEndCutCell(cut: EndCut): Cell {
+  return createTextCell(cut.angleDeg === 0 && cut.side === 'h' ? '' : formatEndCutCell(cut));
 }
 
 function listLineRows(lines: Line[], locale: ExportLocale): Cell[][] {

@@ -15,6 +15,7 @@ const MARK_PREFIX =
   /^(?:(?:pos|mark|merk|rep|item|marca)\b[.:]? ?([\w.-]+):? |([^:]{1,40}): |([a-z]{1,3}-?\d{1,4}[a-z]?),? (?![x×*]))/i;
 const FILLER_WORD = /^(?:a|at|of|and|each|cut|to|van|op|en|von|je|zu|und|de|et|y)$/i;
 const NOTE_SEPARATOR = /[,;] | (?:\+|&|and|en|und|et|y) /i;
+const SPACED_SIZE = /(?<=[a-z] )(?:[\d.,]+x ){1,2}/i;
 const THREE_DIMENSIONS = /\d ?[x×*] ?[\d.,]+ ?[x×*] ?\d/i;
 
 /** Marks the 2 of "2 x 3000" as a quantity, and keeps the sign of "-3000" so that it is refused. */
@@ -119,8 +120,9 @@ export function splitNote(text: string, names: NameReader): LineFields[] {
   if (text.length > LIST_LIMITS.maxNoteLength) return [{ ...EMPTY_FIELDS, designation: text }];
   const note = normalizeTypography(text.replace(/º/g, '°')).replace(LINE_PREFIX, '');
   const lines = splitMarkedNote(note, names);
-  if (lines.every(isCleanLine) || !NOTE_SEPARATOR.test(note)) return lines;
-  // A chat message can name several profiles in one sentence.
-  const partLines = note.split(NOTE_SEPARATOR).flatMap((part) => splitMarkedNote(part, names));
+  if (lines.every(isCleanLine)) return lines;
+  // A chat message can name several profiles in one sentence, and "koker 100x 50x4" is a size, not 100 pieces.
+  const parts = note.replace(SPACED_SIZE, (size) => size.replace(/ /g, '')).split(NOTE_SEPARATOR);
+  const partLines = parts[0] === note ? lines : parts.flatMap((part) => splitMarkedNote(part, names));
   return partLines.every(isCleanLine) ? partLines : lines;
 }

@@ -1,6 +1,12 @@
 import { readCutList } from '@/lib/lists';
 import { readRow } from '@/lib/lists/readRow';
-import { applyCorrection, deriveCorrections, mergeCorrections, summarizeReview } from '@/lib/lists/review';
+import {
+  applyCorrection,
+  createCorrection,
+  deriveCorrections,
+  mergeCorrections,
+  summarizeReview,
+} from '@/lib/lists/review';
 import { createScannedRows } from '@/lib/lists/scannedRows';
 import { addLines } from '@/lib/projects';
 import { createTestStorage, createTestStore, expectAtomic } from '../../support/database';
@@ -36,6 +42,20 @@ test('a chosen grade carries over to rows with the same unknown grade only', () 
     lines: [line, { profileId: 'en-flat-40x5', gradeCode: '1.4301' }],
     problemIndexes: [2],
   });
+});
+
+test.each([
+  ['an untouched length follows', 185, 1850],
+  ['a typed length ignores', 900, 900],
+])('in a corrected row, %s a later change of unit', (_, savedMm, expectedMm) => {
+  const [row] = readCutList('3x IPE 205 185').rows;
+  const correction = createCorrection(row, createLineInput({ lengthMm: savedMm }), 'mm');
+  expect(applyCorrection(row, correction, 'cm')).toMatchObject({ lengthMm: expectedMm, problems: [] });
+});
+
+test('saving a row unchanged confirms it', () => {
+  const line = createLineInput({ lengthMm: 20 });
+  expect(correctFirstRow('3x IPE 200 20', line).lines).toEqual([line]);
 });
 
 test('an excluded row is skipped and has no problem', () => {
