@@ -1,4 +1,5 @@
 import { type CellObject, read, type WorkSheet } from '@e965/xlsx';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { Unzip, UnzipInflate } from 'fflate';
 import { UserError } from '../../i18n/userError';
 import { assertLineCount, assertListSize, LIST_LIMITS } from '../limits';
@@ -7,15 +8,20 @@ import type { Sheet } from './loadSheets';
 
 /** Deflate expands at most about 1000 times, so one chunk overshoots the size limit by 4 MB at most. */
 const CHUNK_SIZE_BYTES = 4096;
+/** Ends a row whose last cell has a value, so its count is a lower bound of the non-empty rows. */
+const FILLED_ROW_END = /<\/c><\/row>/g;
 
-/** Counts the bytes as they unpack, since the sizes that an archive declares can be wrong. */
-function assertUnpackedSize(bytes: Uint8Array): void {
+/** Checks the limits while unpacking: declared sizes can be wrong, and parsing is far slower. */
+function assertUnpackedLimits(bytes: Uint8Array): void {
   let unpackedBytes = 0;
   const unzip = new Unzip((entry) => {
     assertListSize(unpackedBytes + (entry.originalSize ?? 0));
+    let rowCount = 0;
     entry.ondata = (error, chunk) => {
       if (error) throw error;
       unpackedBytes += chunk.length;
+      rowCount += latin1toString(chunk).match(FILLED_ROW_END)?.length ?? 0;
+      assertLineCount(rowCount, LIST_LIMITS.maxRowCount);
     };
     entry.start();
   });
@@ -50,7 +56,7 @@ function listRows(sheet: WorkSheet): string[][] {
 /** The visible sheets of an XLSX file. */
 export function readWorkbook(bytes: Uint8Array, fileName: string): Sheet[] {
   try {
-    assertUnpackedSize(bytes);
+    assertUnpackedLimits(bytes);
     const workbook = read(bytes, { type: 'array', dense: true, cellText: false, cellHTML: false, cellFormula: false });
     return workbook.SheetNames.filter((_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden).map((name) => ({
       name,

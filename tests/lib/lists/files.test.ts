@@ -2,7 +2,7 @@ import { utils, write } from '@e965/xlsx';
 import { zipSync } from 'fflate';
 import { readCutList, splitRowsInBatches } from '@/lib/lists';
 import { loadFileSheets } from '@/lib/lists/files/loadSheets';
-import { importFile, readListFixture } from '../../support/lists';
+import { createPickedFile, importFile, readListFixture } from '../../support/lists';
 
 const MB = 1024 * 1024;
 const GATE_CSV = readListFixture('gate.csv').toString();
@@ -105,6 +105,12 @@ test('10,000 lines with a header and a total are read', () => {
 
 test.each([10_001, 20_000, 200_000])('%d lines are refused', (lineCount) => {
   expect(() => readCutList('IPE 200;6000;3\n'.repeat(lineCount))).toThrow('lists.tooManyLines');
+});
+
+test('a workbook of 20,000 rows is refused before its rows are read', async () => {
+  const sheet = utils.aoa_to_sheet(Array(20_000).fill([6000]));
+  const bytes = write(utils.book_new(sheet), { type: 'buffer', compression: true });
+  await expect(loadFileSheets(createPickedFile(bytes))).rejects.toThrow('lists.tooManyLines');
 });
 
 test('a long read reports rising progress', async () => {
