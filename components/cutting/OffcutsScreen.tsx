@@ -9,7 +9,7 @@ import { formatProfileName, getDefaultGradeCode, getProfile, listProfileQualifie
 import { computeLineMassKg, summarizeByProfile, sumTotals } from '@/lib/projects';
 import { SectionThumbnail } from '../library/ProfileRow';
 import { usePickProfile } from '../library/usePickProfile';
-import { Button, EmptyState, ListRow, QueryView, Readout, Screen, SwipeToDelete, VirtualList } from '../ui';
+import { Button, EmptyState, ListRow, QueryView, Readout, Screen, SwipeToDelete, Text, VirtualList } from '../ui';
 import { OffcutSheet } from './OffcutSheet';
 import { useDeleteOffcut } from './useDeleteOffcut';
 
@@ -44,11 +44,14 @@ function OffcutList({ offcuts, onSelect }: { offcuts: Offcut[]; onSelect: (offcu
           testID="offcut-row"
           leading={<SectionThumbnail profile={profile} />}
           title={formatProfileName(profile, translate)}
-          subtitle={[steel, source, offcut.note].filter(Boolean).join('\n')}
-          value={formatLengths(offcut, locale)}
-          valueCaption={formatter.formatQuantity(computeLineMassKg(offcut), 'kg')}
+          value={formatter.formatQuantity(computeLineMassKg(offcut), 'kg')}
           onPress={() => onSelect(offcut)}
-        />
+        >
+          <Text>{formatLengths(offcut, locale)}</Text>
+          <Text variant="caption" color="textMuted">
+            {[steel, source, offcut.note].filter(Boolean).join('\n')}
+          </Text>
+        </ListRow>
       </SwipeToDelete>
     );
   };

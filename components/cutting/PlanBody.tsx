@@ -51,7 +51,7 @@ export function PlanBody({ lines, plan, totals, isDraft, status, onEditSettings 
           icon={SlidersHorizontal}
           hasChevron
           title={translate('cutting.stockAndSaw')}
-          subtitle={`${formatStock(settings.stock, locale)} · ${formatSawSetup(settings, locale)}`}
+          subtitle={`${formatStock(settings.stock, locale)}\n${formatSawSetup(settings, locale)}`}
           onPress={() => onEditSettings(undefined)}
         />
       </Card>

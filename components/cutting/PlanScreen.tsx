@@ -57,7 +57,6 @@ function PlanButtons({ project, inputs, planner, plan }: PlanProps): ReactElemen
       <Row>
         {inputs.savedPlan ? <Button label={translate('common.cancel')} onPress={planner.discardDraft} /> : null}
         <Button
-          key="save"
           variant="primary"
           label={translate('cutting.save')}
           isDisabled={planner.search.budgetMs !== null}
@@ -100,14 +99,14 @@ function PlanView(props: PlanProps): ReactElement {
 
   const status = (
     <>
+      {unplacedCount > 0 ? (
+        <Banner tone="warning" message={translate('cutting.unplaced', { count: unplacedCount })} />
+      ) : null}
       {inputs.isStale && !isDraft ? (
         <Banner testID="plan-stale" tone="warning" message={translate('cutting.stale')} />
       ) : (
         <SearchStatus plan={plan} totals={totals} search={isDraft ? planner.search : undefined} />
       )}
-      {unplacedCount > 0 ? (
-        <Banner tone="warning" message={translate('cutting.unplaced', { count: unplacedCount })} />
-      ) : null}
       {isDraft && inputs.keptBars.length > 0 ? <Banner message={translate('cutting.keptExplanation')} /> : null}
     </>
   );
@@ -125,7 +124,7 @@ function PlanView(props: PlanProps): ReactElement {
         lines={inputs.lines}
         plan={plan}
         totals={totals}
-        isDraft={isDraft}
+        isDraft={plan !== inputs.savedPlan}
         status={status}
         onEditSettings={settingsSheet.open}
       />

@@ -7,7 +7,6 @@ import {
   listUnplacedWarnings,
   type PlanSettings,
   type ProfilePlan,
-  sumNewStockMm,
 } from '@/lib/cutting';
 import { formatProfileName, getProfile, listProfileQualifiers } from '@/lib/profiles';
 import { computeLineMassKg } from '@/lib/projects';
@@ -30,19 +29,20 @@ export const PurchaseRow = memo(function PurchaseRow({
   const locale = useLocale();
   const { translate, formatter } = locale;
   const profile = getProfile(profilePlan.profileId);
-  const barTexts = listBarsToBuy(profilePlan).map((bars) => formatLengths(bars, locale));
+  const barTexts = listBarsToBuy(profilePlan).map(
+    (bars) => `${formatLengths(bars, locale)} · ${formatter.formatQuantity(computeLineMassKg(bars), 'kg')}`,
+  );
   const warnings = listUnplacedWarnings(profilePlan, locale);
-  const massKg = computeLineMassKg({ ...profilePlan, lengthMm: sumNewStockMm(profilePlan.bars), quantity: 1 });
+
   return (
     <ListRow
       testID="purchase-row"
       leading={<SectionThumbnail profile={profile} />}
       title={formatProfileName(profile, translate)}
       subtitle={[profilePlan.gradeCode, ...listProfileQualifiers(profile, translate)].join(' · ')}
-      value={barTexts.join('\n')}
-      valueCaption={formatter.formatQuantity(massKg, 'kg')}
       onPress={() => onSelect(profilePlan)}
     >
+      {barTexts.length > 0 ? <Text>{barTexts.join('\n')}</Text> : null}
       {ownStock ? (
         <Text variant="caption" color="textMuted">
           {translate('cutting.ownStock', { stock: formatStock(ownStock, locale) })}

@@ -10,8 +10,7 @@ import {
   formatProfileAndGrade,
   listBars,
   listSawRows,
-  listSurplusWarnings,
-  listUnplacedWarnings,
+  listProfileWarnings,
   measureSawProgress,
   type SavedPlan,
   type SawCut,
@@ -40,9 +39,7 @@ function SawList({ project, plan, isStale }: { project: Project; plan: SavedPlan
   const { tickedCount, cutCount } = useMemo(() => measureSawProgress(listBars(plan)), [plan]);
   const toggleCut = useAction('paid', (cut: SawCut) => setCutTicked(store, cut, !cut.isTicked));
   const warnings = plan.profiles.flatMap((profile) =>
-    [...listUnplacedWarnings(profile, locale), ...listSurplusWarnings(profile, locale)].map(
-      (warning) => `${formatProfileAndGrade(profile, locale)} · ${warning}`,
-    ),
+    listProfileWarnings(profile, locale).map((warning) => `${formatProfileAndGrade(profile, locale)} · ${warning}`),
   );
 
   const scrollToOpenBar = (): void => {

@@ -8,8 +8,7 @@ import {
   formatLengths,
   formatPieces,
   formatProfileAndGrade,
-  listSurplusWarnings,
-  listUnplacedWarnings,
+  listProfileWarnings,
   type NumberedBar,
   type ProfilePlan,
 } from '@/lib/cutting';
@@ -33,7 +32,7 @@ export function ProfileHeading({ profile }: { profile: ProfilePlan }): ReactElem
           {formatProfileAndGrade(profile, locale)}
         </Text>
       </View>
-      <WarningList warnings={[...listUnplacedWarnings(profile, locale), ...listSurplusWarnings(profile, locale)]} />
+      <WarningList warnings={listProfileWarnings(profile, locale)} />
     </View>
   );
 }

@@ -21,7 +21,11 @@ export function SawBarRow({ row: { bar, number, tickedCutIndexes } }: { row: Saw
         <Text role="heading" variant="title">
           {`${translate('cutting.barNumber', { number })} · ${formatter.formatLength(bar.stockMm)}`}
         </Text>
-        {bar.sourceOffcutId === null ? null : <Tag tone="success" text={translate('cutting.offcut')} />}
+        {bar.sourceOffcutId === null ? null : (
+          <Text variant="heading" color="success">
+            {translate('cutting.offcut')}
+          </Text>
+        )}
       </View>
       <Text variant="strong">{formatProfileAndGrade(bar, locale)}</Text>
       <BarDrawing bar={bar} fullWidthMm={bar.stockMm} tickedCutIndexes={tickedCutIndexes} />

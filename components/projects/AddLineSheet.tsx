@@ -30,8 +30,7 @@ function AddLineForm({ defaults, projectId, ...control }: AddLineFormProps): Rea
   const [addedLine, setAddedLine] = useState<LineInput>();
   const profile = getProfile(defaults.profileId);
 
-  const submit = useSubmit(form, 'paid', async (line) => {
-    if (!targetState.validate()) return;
+  const addLine = async (line: LineInput): Promise<void> => {
     const project = await enterLine(store, targetState.target, line);
     const message = translate('projects.lineAdded', {
       line: `${line.quantity} × ${formatter.formatLength(line.lengthMm)}`,
@@ -50,7 +49,8 @@ function AddLineForm({ defaults, projectId, ...control }: AddLineFormProps): Rea
       message,
       action: { label: translate('projects.open'), onPress: () => router.navigate(`/project/${project.id}`) },
     });
-  });
+  };
+  const submit = useSubmit(form, 'paid', addLine, targetState.validate);
 
   return (
     <Sheet

@@ -4,7 +4,7 @@ import {
   drawPolygon,
   drawPolyline,
   type Emphasis,
-  LABEL_FONT_SIZE_PX,
+  estimateTextWidthPx,
   type PathStyle,
   type Shape,
 } from '../drawing';
@@ -67,7 +67,7 @@ function drawScrap(span: Span): Shape[] {
 
 /** No label if `text` is wider than `span`: the list under the drawing has every figure. */
 function drawFittingLabel({ leftPx, rightPx }: Span, yPx: number, text: string, emphasis?: Emphasis): Shape[] {
-  const doesFit = text !== '' && text.length * 0.62 * LABEL_FONT_SIZE_PX <= rightPx - leftPx;
+  const doesFit = text !== '' && estimateTextWidthPx(text) <= rightPx - leftPx;
   return doesFit ? [drawLabel({ xPx: (leftPx + rightPx) / 2, yPx }, text, { emphasis })] : [];
 }
 

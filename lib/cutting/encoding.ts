@@ -1,9 +1,12 @@
 import { TOLERANCE_MM } from '../geometry';
-import { computeCutWidthMm, type CutBar, type CutJob, type UnplacedPart, type UnplacedReason } from './job';
-import { computeGcd, type Packing, type PatternRun, type Problem } from './solver/model';
+import { computeCutWidthMm, type CutBar, type CutJob, type CutPlan, type UnplacedReason } from './job';
+import { computeGcd, type Packing, type PatternRun, type Problem, type Steps } from './solver/model';
 import { sumBy } from './sum';
 
 type BarSource = Pick<CutBar, 'stockMm' | 'isOffcut' | 'offcutId'>;
+
+/** `quantity` counts the pieces that are not on a bar yet. */
+type OpenPart = { partIndex: number; lengthMm: number; quantity: number };
 
 /** A job in the solver's integer units, with what is needed to read a packing back. */
 export type EncodedJob = {
@@ -113,10 +116,10 @@ function compareRuns(first: PatternRun, second: PatternRun): number {
 }
 
 /** Assigns a part to every piece. A run splits where the parts of equal length change. */
-export function decodePacking(encoded: EncodedJob, packing: Packing): { bars: CutBar[]; unplaced: UnplacedPart[] } {
+export function* decodePacking(encoded: EncodedJob, packing: Packing): Steps<Pick<CutPlan, 'bars' | 'unplaced'>> {
   const { job, toMm, partIndexesByItem, sourcesByBin } = encoded;
   const openParts = job.parts.map(({ lengthMm, quantity }, partIndex) => ({ partIndex, lengthMm, quantity }));
-  type OpenPart = (typeof openParts)[number];
+
   const queuesByItem = partIndexesByItem.map((partIndexes) => partIndexes.map((index) => openParts[index] as OpenPart));
   const takePart = (itemIndex: number): OpenPart => {
     const queue = queuesByItem[itemIndex] as OpenPart[];
@@ -144,6 +147,7 @@ export function decodePacking(encoded: EncodedJob, packing: Packing): { bars: Cu
         leftoverMm,
       });
       openCount -= 1 + copyCount;
+      yield pieces.length;
     }
   }
   const unplaced = openParts

@@ -7,7 +7,6 @@ import type { NumberedBar } from './planRows';
 import type { PlanSettings, ProfileAndGrade } from './planSettings';
 import { measureWasteMm, type PlanTotals } from './totals';
 
-/** The texts that the screens and the PDF share. */
 export type PlanLocale = { translate: Translate; formatter: Formatter };
 
 export function formatProfileAndGrade({ profileId, gradeCode }: ProfileAndGrade, { translate }: PlanLocale): string {
@@ -77,8 +76,12 @@ export function listUnplacedWarnings({ unplaced }: ProfilePlan, locale: PlanLoca
   return unplaced.map((pieces) => `${locale.translate(`cutting.${pieces.reason}`)} · ${formatPieces(pieces, locale)}`);
 }
 
-export function listSurplusWarnings({ surplus }: ProfilePlan, locale: PlanLocale): string[] {
-  return surplus.map((pieces) => `${locale.translate('cutting.surplus')} · ${formatPieces(pieces, locale)}`);
+/** The lines that are on no bar, and the pieces on bars that no line asks for. */
+export function listProfileWarnings(profile: ProfilePlan, locale: PlanLocale): string[] {
+  return [
+    ...listUnplacedWarnings(profile, locale),
+    ...profile.surplus.map((pieces) => `${locale.translate('cutting.surplus')} · ${formatPieces(pieces, locale)}`),
+  ];
 }
 
 /** Where the steel of a plan comes from and goes to. */

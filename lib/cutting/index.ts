@@ -7,7 +7,7 @@ export { DEFAULT_BUDGET_MS, planCuts } from './planCuts';
 export * from './planDocument';
 export * from './planInputs';
 export * from './planProject';
-export { type CutAddress, hasSavedPlan, loadSavedPlan, setCutTicked } from './planRepository';
+export { type CutAddress, loadSavedPlan, setCutTicked } from './planRepository';
 export * from './planRows';
 export * from './planSettings';
 export * from './purchaseList';

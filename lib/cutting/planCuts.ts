@@ -13,6 +13,7 @@ export type CutSearch = { improve: () => Steps; getPlan: () => Steps<CutPlan> };
 export function* startCutSearch(job: CutJob): Steps<CutSearch> {
   assertValidJob(job);
   const encoded = encodeJob(job);
+  yield job.parts.length;
   const solver = yield* startSolver(encoded.problem);
   return {
     improve: solver.improve,
@@ -20,7 +21,7 @@ export function* startCutSearch(job: CutJob): Steps<CutSearch> {
       const { packing, lowerBound, firstFitCost, isOptimal } = yield* solver.finish();
       const cost = measureCost(packing);
       return {
-        ...decodePacking(encoded, packing),
+        ...(yield* decodePacking(encoded, packing)),
         provenOptimal: isOptimal,
         newStockMm: encoded.toMm(cost),
         lowerBoundMm: encoded.toMm(lowerBound),

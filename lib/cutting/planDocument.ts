@@ -1,10 +1,4 @@
-import {
-  type Block,
-  DOCUMENT_DRAWING_WIDTH_PX,
-  type DocumentModel,
-  getLocalPageSize,
-  type TableCell,
-} from '../documents';
+import { type Block, type DocumentModel, getLocalPageSize, type TableCell } from '../documents';
 import { type Language, UserError } from '../i18n';
 import { computeLineMassKg } from '../projects/totals';
 import { drawBar } from './barDrawing';
@@ -17,12 +11,12 @@ import {
   formatProfileAndGrade,
   formatSawSetup,
   listPlanFacts,
-  listSurplusWarnings,
+  listProfileWarnings,
   listUnplacedWarnings,
   type PlanLocale,
 } from './formatPlan';
 import { listBars, type ProjectPlan } from './plan';
-import { listPlanRows, type PlanRow } from './planRows';
+import { numberBars, type NumberedBar } from './planRows';
 import { PLAN_LIMITS } from './planSettings';
 import { listBarsToBuy } from './purchaseList';
 import { type PlanTotals, summarizePlan } from './totals';
@@ -34,6 +28,9 @@ export type PlanDocumentOptions = {
   isStale: boolean;
   logoDataUri?: string;
 };
+
+/** Leaves room for the column of quantities. */
+const DRAWING_WIDTH_PX = 490;
 
 function createWarningBlocks(warnings: string[]): Block[] {
   return warnings.map((text) => ({ kind: 'warning', text }));
@@ -71,24 +68,35 @@ function createPurchaseBlocks({ profiles }: ProjectPlan, totals: PlanTotals, loc
   ];
 }
 
-function createRowBlocks(row: PlanRow, locale: PlanLocale): Block[] {
-  if (row.kind === 'profile') {
-    const warnings = [...listUnplacedWarnings(row.profile, locale), ...listSurplusWarnings(row.profile, locale)];
-    return [{ kind: 'heading', text: formatProfileAndGrade(row.profile, locale) }, ...createWarningBlocks(warnings)];
-  }
+function createBarCells(row: NumberedBar, locale: PlanLocale): TableCell[] {
   const { bar, fullWidthMm } = row;
-  const stock = formatLengths({ quantity: bar.count, lengthMm: bar.stockMm }, locale);
-  const source = bar.sourceOffcutId === null ? stock : `${stock} (${locale.translate('cutting.offcut')})`;
-  const caption = [
-    `${formatBarNumbers(row, locale)}: ${source}`,
-    formatLeftover(bar, locale),
-    formatBarWaste(bar, locale),
-  ].join(' · ');
-  const drawing = drawBar(bar, { widthPx: DOCUMENT_DRAWING_WIDTH_PX, fullWidthMm, formatter: locale.formatter });
+  const numbers = formatBarNumbers(row, locale);
   return [
-    { kind: 'drawing', drawing, caption },
-    { kind: 'paragraph', text: bar.pieces.map((pieces) => formatPieces(pieces, locale)).join(' · ') },
+    {
+      text: formatLengths({ quantity: bar.count, lengthMm: bar.stockMm }, locale),
+      note: bar.sourceOffcutId === null ? numbers : `${numbers} · ${locale.translate('cutting.offcut')}`,
+    },
+    {
+      sketch: drawBar(bar, { widthPx: DRAWING_WIDTH_PX, fullWidthMm, formatter: locale.formatter }),
+      text: bar.pieces.map((pieces) => formatPieces(pieces, locale)).join(' · '),
+      note: `${formatLeftover(bar, locale)} · ${formatBarWaste(bar, locale)}`,
+    },
   ];
+}
+
+/** A table for each profile, so that no page break parts a drawing from its figures. */
+function createProfileBlocks(plan: ProjectPlan, locale: PlanLocale): Block[] {
+  const columns = [
+    { heading: locale.translate('common.quantity'), isNumeric: true },
+    { heading: locale.translate('cutting.piecesPerBar') },
+  ];
+  return numberBars(plan).flatMap(({ profile, bars }): Block[] => [
+    { kind: 'heading', text: formatProfileAndGrade(profile, locale) },
+    ...createWarningBlocks(listProfileWarnings(profile, locale)),
+    ...(bars.length > 0
+      ? [{ kind: 'table' as const, columns, rows: bars.map((bar) => createBarCells(bar, locale)) }]
+      : []),
+  ]);
 }
 
 /** Throws a UserError if the plan has more bar drawings than `PLAN_LIMITS` allows. */
@@ -111,7 +119,7 @@ export function createPlanDocument(plan: ProjectPlan, options: PlanDocumentOptio
       { kind: 'paragraph', text: `${formatter.formatDate(timeMs)} · ${formatSawSetup(plan.settings, locale)}` },
       { kind: 'facts', facts: listPlanFacts(totals, locale) },
       ...createPurchaseBlocks(plan, totals, locale),
-      ...listPlanRows(plan).flatMap((row) => createRowBlocks(row, locale)),
+      ...createProfileBlocks(plan, locale),
     ],
   };
 }

@@ -16,15 +16,6 @@ function toSavedBar({ projectId, position, piecesJson, ticksJson, ...columns }: 
   };
 }
 
-export async function hasSavedPlan({ db }: Store, projectId: string): Promise<boolean> {
-  const row = await db
-    .selectFrom('cuttingPlan')
-    .select('projectId')
-    .where('projectId', '=', projectId)
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
 export async function loadSavedPlan({ db }: Store, projectId: string): Promise<SavedPlan | null> {
   const row = await db.selectFrom('cuttingPlan').selectAll().where('projectId', '=', projectId).executeTakeFirst();
   if (!row) return null;

@@ -11,19 +11,22 @@ export type SawBar = { kind: 'bar'; bar: SavedBar; number: number; tickedCutInde
 export type SawCut = CutAddress & { kind: 'cut'; piece: BarPieces; isTicked: boolean };
 export type SawRow = SawBar | SawCut;
 
-/** Each profile, followed by its bars: the order of the screen and of the PDF. */
-export function listPlanRows({ profiles }: ProjectPlan): PlanRow[] {
-  const rows: PlanRow[] = [];
-  let firstNumber = 1;
-  for (const profile of profiles) {
-    rows.push({ kind: 'profile', profile });
+export function numberBars({ profiles }: ProjectPlan): { profile: ProfilePlan; bars: NumberedBar[] }[] {
+  let nextNumber = 1;
+  return profiles.map((profile) => {
     const fullWidthMm = Math.max(...profile.bars.map((bar) => bar.stockMm));
-    for (const bar of profile.bars) {
-      rows.push({ kind: 'bar', bar, firstNumber, fullWidthMm });
-      firstNumber += bar.count;
-    }
-  }
-  return rows;
+    const bars = profile.bars.map((bar): NumberedBar => {
+      const firstNumber = nextNumber;
+      nextNumber += bar.count;
+      return { kind: 'bar', bar, firstNumber, fullWidthMm };
+    });
+    return { profile, bars };
+  });
+}
+
+/** Each profile, followed by its bars. */
+export function listPlanRows(plan: ProjectPlan): PlanRow[] {
+  return numberBars(plan).flatMap(({ profile, bars }): PlanRow[] => [{ kind: 'profile', profile }, ...bars]);
 }
 
 /** Every single bar, followed by each of its cuts. */

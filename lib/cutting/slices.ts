@@ -8,7 +8,7 @@ export type SearchOptions = {
 };
 
 /** Leaves room for the last step and a render within the 50 ms that a user notices. */
-const SLICE_MS = 16;
+const SLICE_MS = 12;
 
 /** Runs `steps` to the end, and yields to the event loop after each slice. */
 export async function runInSlices<Result>(steps: Steps<Result>): Promise<Result> {

@@ -70,7 +70,7 @@ test('a part needs a joint until a longer stock length is added', async ({ app }
   await app.press('Add stock length');
   await app.fillFields({ 'Length 2': '12000', 'Available 2': '1' });
   await app.press('Update plan');
-  await expect(app.getByTestId('purchase-row')).toContainText(/Not enough stock · 1 × 7000 mm.*1 × 12000 mm/);
+  await expect(app.getByTestId('purchase-row')).toContainText(/1 × 12000 mm.*Not enough stock · 1 × 7000 mm/);
 });
 
 test('the plan is shared as a PDF', async ({ app }) => {
@@ -79,7 +79,7 @@ test('the plan is shared as a PDF', async ({ app }) => {
   await app.answerDialog('Share as PDF');
   const { files } = await takeOutboxEntry(app);
   const [pageText] = await readPdfPages(files[0].bytes);
-  expect(pageText).toMatch(/Cutting plan Gate.*Bars 1–2: 2 × 6000 mm.*Keep 994 mm.*Made with Stalo/);
+  expect(pageText).toMatch(/Cutting plan Gate.*2 × 6000 mm Bars 1–2.*Keep 994 mm.*Made with Stalo/);
 });
 
 test('a new plan starts from the saw settings', async ({ app }) => {

@@ -51,7 +51,7 @@ test('the saw list asks for a saved plan', async () => {
 
 test('the offcut list names the project that a leftover comes from', async () => {
   await renderWithGate(() => '/offcuts');
-  expect(await screen.findByTestId('offcut-row')).toHaveTextContent(/From “Gate”.*1 × 994 mm/);
+  expect(await screen.findByTestId('offcut-row')).toHaveTextContent(/1 × 994 mm.*From “Gate”/);
 });
 
 test('saw settings start at 20 ft and 1/8 in in the United States', async () => {

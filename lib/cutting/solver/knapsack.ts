@@ -8,6 +8,8 @@ export type Filling = { bin: Bin; pieces: Item[]; value: number; valueBound: num
 
 const RELATIVE_TOLERANCE = 1e-10;
 const WORK_PER_NODE = 5;
+/** Each piece is one level of recursion, so the search gives up on a bar of more pieces than this. */
+const MAX_DEPTH = 1000;
 
 /**
  * The most valuable pieces for one bar, by branch and bound. `candidates` are sorted by descending density.
@@ -46,7 +48,8 @@ export function solveKnapsack(candidates: Candidate[], bin: Bin, maxNodeCount: n
       if (useCount > candidate.maxCount) continue;
       const nextValue = value + candidate.size * candidate.density;
       chosen[depth] = candidate.item;
-      extendFilling(index, useCount, depth + 1, freeSize - candidate.size, nextValue);
+      if (depth < MAX_DEPTH) extendFilling(index, useCount, depth + 1, freeSize - candidate.size, nextValue);
+      else nodeCount += maxNodeCount;
       if (nextValue > valueToBeat) {
         bestPieces = chosen.slice(0, depth + 1);
         bestValue = nextValue;

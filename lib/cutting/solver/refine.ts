@@ -22,6 +22,7 @@ import { findFullestPattern, packFullestFirst } from './subsetSum';
 
 /** A leftover of a whole bar is worth this many patterns; one of half a bar is worth a quarter of that. */
 const LEFTOVER_WEIGHT = 5;
+const FIRST_REPACKED_RUN_COUNT = 50;
 const MAX_REPACKED_RUN_COUNT = 5;
 const ATTEMPTS_PER_RUN = 6;
 
@@ -97,9 +98,10 @@ export function* refinePacking(problem: Problem, start: Packing, maxAttemptCount
   let packing = yield* fillOffcuts(problem, start);
   let emptiestRun = findEmptiestRun(packing.runs);
   for (let attemptIndex = 0; attemptIndex < attemptCount && emptiestRun; attemptIndex++) {
-    // Attempts alternate between the two aims. The first one repacks everything.
+    // Attempts alternate between the two aims. The first one repacks all runs of a usual job.
     const isForLeftovers = attemptIndex % 2 === 1;
-    const sampleSize = attemptIndex === 0 ? Infinity : 2 + Math.floor(random() * (MAX_REPACKED_RUN_COUNT - 1));
+    const sampleSize =
+      attemptIndex === 0 ? FIRST_REPACKED_RUN_COUNT : 2 + Math.floor(random() * (MAX_REPACKED_RUN_COUNT - 1));
     const chosenRuns = new Set(drawSample(packing.runs, sampleSize, random));
     if (isForLeftovers) chosenRuns.add(emptiestRun);
     const runs = [...chosenRuns];

@@ -14,15 +14,23 @@ export type Solver = { improve: () => Steps; finish: () => Steps<SolverResult> }
 
 /** The basis inverse grows with the square of the row count, and beyond this no relaxation ends in time. */
 const MAX_RELAXATION_ROW_COUNT = 300;
+/** Diving settles most workshop jobs within this much work, so it starts alone. */
+const DIVING_ONLY_WORK = 1_500_000;
 /** Refining takes a share of the work that the search took, so that an easy job stays instant. */
-const REFINE_ATTEMPTS = { min: 6, max: 100, workEach: 10_000 };
+const REFINE_ATTEMPTS = { min: 4, max: 100, workEach: 25_000 };
 
 function* searchBetterPackings(state: SearchState): Steps {
   const { problem } = state;
   yield* listTargets(state);
   offerPacking(state, yield* packFullestFirst(problem, createPacking(problem)));
-  const isRelaxable = problem.items.length + problem.bins.length <= MAX_RELAXATION_ROW_COUNT;
-  yield* interleaveSteps(isRelaxable ? [searchByDiving(state), searchByEjection(state)] : [searchByEjection(state)]);
+  if (problem.items.length + problem.bins.length > MAX_RELAXATION_ROW_COUNT) return yield* searchByEjection(state);
+  const diving = searchByDiving(state);
+  for (let totalWork = 0; totalWork < DIVING_ONLY_WORK;) {
+    const work = diving.next().value ?? 0;
+    totalWork += work;
+    yield work;
+  }
+  yield* interleaveSteps([diving, searchByEjection(state)]);
 }
 
 export function* startSolver(problem: Problem): Steps<Solver> {

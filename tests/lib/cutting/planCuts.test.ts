@@ -101,6 +101,11 @@ describe('the search', () => {
   });
 });
 
+test('plans bars that hold tens of thousands of pieces', async () => {
+  const overrides = { stock: [{ lengthMm: 30_000 }], kerfMm: 0 };
+  expect((await plan([[1, 50_000]], overrides)).newStockMm).toBe(60_000);
+});
+
 test('a job without parts needs no bars', async () => {
   expect(await plan([], { kerfMm: 0 })).toMatchObject({ bars: [], newStockMm: 0, provenOptimal: true });
 });
