@@ -2,21 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
-import { useStore } from '@/contexts/StoreContext';
-import { useAction } from '@/hooks/useAction';
-import {
-  formatProfileAndGrade,
-  listBars,
-  listSawRows,
-  listProfileWarnings,
-  measureSawProgress,
-  type SavedPlan,
-  type SawCut,
-  type SawRow,
-  setCutTicked,
-} from '@/lib/cutting';
+import { useSawList } from '@/hooks/cutting/useSawList';
+import { formatProfileAndGrade, getCutKey, listProfileWarnings, type SavedPlan, type SawRow } from '@/lib/cutting';
 import type { Project, ProjectContents } from '@/lib/projects';
 import { Banner, Button, EmptyState, Readout, Screen, VirtualList } from '../ui';
 import { PlanInputsQuery } from './PlanInputsQuery';
@@ -25,25 +14,23 @@ import { ProgressBar } from './ProgressBar';
 import { SawBarRow, SawCutRow } from './sawRows';
 
 function getRowKey(row: SawRow): string {
-  return row.kind === 'bar' ? String(row.number) : `${row.barId} ${row.copyIndex} ${row.cutIndex}`;
+  return row.kind === 'bar' ? String(row.number) : getCutKey(row);
 }
 
 function SawList({ project, plan, isStale }: { project: Project; plan: SavedPlan; isStale: boolean }): ReactElement {
   // A browser may refuse the wake lock, and releasing one that was never granted is no failure.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const store = useStore();
   const locale = useLocale();
   const { translate } = locale;
   const list = useRef<FlashListRef<SawRow>>(null);
-  const rows = useMemo(() => listSawRows(plan), [plan]);
-  const { tickedCount, cutCount } = useMemo(() => measureSawProgress(listBars(plan)), [plan]);
-  const toggleCut = useAction('paid', (cut: SawCut) => setCutTicked(store, cut, !cut.isTicked));
+  const { rows, cutCount, tickedKeys, toggleCut } = useSawList(plan);
+  const tickedCount = tickedKeys.size;
   const warnings = plan.profiles.flatMap((profile) =>
     listProfileWarnings(profile, locale).map((warning) => `${formatProfileAndGrade(profile, locale)} · ${warning}`),
   );
 
   const scrollToOpenBar = (): void => {
-    const openCutIndex = rows.findIndex((row) => row.kind === 'cut' && !row.isTicked);
+    const openCutIndex = rows.findIndex((row) => row.kind === 'cut' && !tickedKeys.has(getCutKey(row)));
     const barIndex = rows.findLastIndex((row, index) => row.kind === 'bar' && index < openCutIndex);
     if (barIndex > 0) void list.current?.scrollToIndex({ index: barIndex });
   };
@@ -72,7 +59,11 @@ function SawList({ project, plan, isStale }: { project: Project; plan: SavedPlan
         getItemType={(row) => row.kind}
         keyExtractor={getRowKey}
         renderItem={({ item: row }) =>
-          row.kind === 'bar' ? <SawBarRow row={row} /> : <SawCutRow row={row} onToggle={toggleCut.run} />
+          row.kind === 'bar' ? (
+            <SawBarRow row={row} />
+          ) : (
+            <SawCutRow piece={row.piece} isTicked={tickedKeys.has(getCutKey(row))} onToggle={() => toggleCut(row)} />
+          )
         }
         ListHeaderComponent={<WarningList warnings={warnings} />}
         onLoad={scrollToOpenBar}

@@ -3,10 +3,10 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
-import { formatLeftover, formatProfileAndGrade, type SawBar, type SawCut } from '@/lib/cutting';
+import { formatLeftover, formatProfileAndGrade, type Pieces, type SawBar } from '@/lib/cutting';
 import { drawEndCuts, formatEndCuts, hasMitre } from '@/lib/projects';
 import { DrawingSvg } from '../drawing/DrawingView';
-import { createStyles, Icon, SPACE, Tag, Text, Touchable } from '../ui';
+import { createStyles, Icon, SPACE, Text, Touchable } from '../ui';
 import { BarDrawing } from './BarDrawing';
 
 const SKETCH_SIZE = { widthPx: 64, heightPx: 18 };
@@ -41,8 +41,9 @@ export function SawBarRow({ row: { bar, number, tickedCutIndexes } }: { row: Saw
   );
 }
 
-export function SawCutRow({ row, onToggle }: { row: SawCut; onToggle: (cut: SawCut) => void }): ReactElement {
-  const { piece, isTicked } = row;
+type SawCutRowProps = { piece: Pieces; isTicked: boolean; onToggle: () => void };
+
+export function SawCutRow({ piece, isTicked, onToggle }: SawCutRowProps): ReactElement {
   const { formatter } = useLocale();
   const styles = useStyles();
   const color = isTicked ? 'textMuted' : 'text';
@@ -50,7 +51,7 @@ export function SawCutRow({ row, onToggle }: { row: SawCut; onToggle: (cut: SawC
     <Touchable
       role="checkbox"
       aria-checked={isTicked}
-      onPress={() => onToggle(row)}
+      onPress={onToggle}
       style={[styles.cut, isTicked ? styles.ticked : null]}
     >
       <View style={styles.cutTexts}>

@@ -1,14 +1,12 @@
 import type { BarPieces, PlanBar, ProfilePlan, ProjectPlan, SavedBar, SavedPlan } from './plan';
 import type { CutAddress } from './planRepository';
-import { sumBy } from './sum';
-import { countPieces } from './totals';
 
 /** Bars are numbered through the whole plan; `firstNumber` is that of the first of the identical bars. */
 export type NumberedBar = { kind: 'bar'; bar: PlanBar; firstNumber: number; fullWidthMm: number };
 export type PlanRow = { kind: 'profile'; profile: ProfilePlan } | NumberedBar;
 
 export type SawBar = { kind: 'bar'; bar: SavedBar; number: number; tickedCutIndexes: number[] };
-export type SawCut = CutAddress & { kind: 'cut'; piece: BarPieces; isTicked: boolean };
+export type SawCut = CutAddress & { kind: 'cut'; piece: BarPieces };
 export type SawRow = SawBar | SawCut;
 
 export function numberBars({ profiles }: ProjectPlan): { profile: ProfilePlan; bars: NumberedBar[] }[] {
@@ -39,23 +37,19 @@ export function listSawRows({ profiles }: SavedPlan): SawRow[] {
       const tickedCutIndexes = bar.ticks[copyIndex] ?? [];
       rows.push({ kind: 'bar', bar, number: number++, tickedCutIndexes });
       pieces.forEach((piece, cutIndex) => {
-        rows.push({
-          kind: 'cut',
-          barId: bar.id,
-          copyIndex,
-          cutIndex,
-          piece,
-          isTicked: tickedCutIndexes.includes(cutIndex),
-        });
+        rows.push({ kind: 'cut', barId: bar.id, copyIndex, cutIndex, piece });
       });
     }
   }
   return rows;
 }
 
-export function measureSawProgress(bars: PlanBar[]): { tickedCount: number; cutCount: number } {
-  return {
-    tickedCount: sumBy(bars, (bar) => Object.values(bar.ticks).flat().length),
-    cutCount: sumBy(bars, (bar) => bar.count * countPieces(bar.pieces)),
-  };
+export function getCutKey({ barId, copyIndex, cutIndex }: CutAddress): string {
+  return `${barId} ${copyIndex} ${cutIndex}`;
+}
+
+export function listTickedCutKeys({ id, ticks }: SavedBar): string[] {
+  return Object.entries(ticks).flatMap(([copyIndex, cutIndexes]) =>
+    cutIndexes.map((cutIndex) => getCutKey({ barId: id, copyIndex: Number(copyIndex), cutIndex })),
+  );
 }

@@ -15,6 +15,7 @@ async function renderWithGate(getUrl, { isPlanSaved = true, lines = CHECK_4_LINE
   const { id } = await createProjectWithLines(store, lines);
   if (isPlanSaved) await planAndSave(store, id);
   await renderApp(getUrl(id), { database });
+  return database;
 }
 
 test('a project without a saved plan opens on a draft', async () => {
@@ -35,6 +36,17 @@ test('the saw list counts a ticked cut', async () => {
   await renderWithGate((id) => `/project/${id}/saw-list`);
   fireEvent.press((await screen.findAllByRole('checkbox'))[0]);
   expect(await screen.findByText('1 / 6')).toBeVisible();
+});
+
+test('a tick that cannot be stored is taken back', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const database = await renderWithGate((id) => `/project/${id}/saw-list`);
+  const [firstCut] = await screen.findAllByRole('checkbox');
+  database.sqlite.exec('pragma query_only = on');
+  fireEvent.press(firstCut);
+  await screen.findByTestId('toast');
+  expect(await screen.findByText('0 / 6')).toBeVisible();
+  logError.mockRestore();
 });
 
 test('the saw list keeps the screen awake', async () => {

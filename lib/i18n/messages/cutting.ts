@@ -23,6 +23,13 @@ export const cutting = {
     fr: '{{count}} barres',
     es: '{{count}} barras',
   },
+  piecesPerBar: {
+    en: 'Pieces per bar',
+    nl: 'Stukken per staaf',
+    de: 'Teile je Stange',
+    fr: 'Pièces par barre',
+    es: 'Piezas por barra',
+  },
   barNumber: {
     en: 'Bar {{number}}',
     nl: 'Staaf {{number}}',

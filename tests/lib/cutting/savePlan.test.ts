@@ -2,9 +2,10 @@ import {
   deleteOffcut,
   deletePlan,
   filterSuitableOffcuts,
+  getCutKey,
   listBars,
   listOffcuts,
-  listSawRows,
+  listTickedCutKeys,
   loadPlanInputs,
   loadSavedPlan,
   savePlan,
@@ -150,9 +151,8 @@ describe('planning again', () => {
 });
 
 test('a tick marks one cut of one bar', async () => {
-  await saveAndTick(1);
-  const cuts = listSawRows(await loadSavedPlan(store, gateId)).filter((row) => row.kind === 'cut');
-  expect(cuts.map((cut) => cut.isTicked)).toEqual([false, false, true, false, false, false]);
+  const address = await saveAndTick(1);
+  expect(listBars(await loadSavedPlan(store, gateId)).flatMap(listTickedCutKeys)).toEqual([getCutKey(address)]);
 });
 
 test('a plan is stale once a line changes', async () => {
