@@ -10,7 +10,7 @@ import {
 } from './model';
 
 /** An upright rectangle around its centre. */
-type LabelBox = CanvasPoint & CanvasSize;
+export type LabelBox = CanvasPoint & CanvasSize;
 
 /** The width of a figure in IBM Plex Sans; letters and punctuation average less. */
 const CHARACTER_WIDTH_PX = 0.6 * LABEL_FONT_SIZE_PX;
@@ -42,7 +42,7 @@ export function drawLabelBeside(
   return drawLabel(centre, text, { emphasis });
 }
 
-function measureLabelBox({ at, text, anchor, rotationDeg }: LabelShape): LabelBox {
+export function measureLabelBox({ at, text, anchor, rotationDeg }: LabelShape): LabelBox {
   const rotationRad = toRadians(rotationDeg);
   const textWidthPx = estimateTextWidthPx(text);
   const [cos, sin] = [Math.abs(Math.cos(rotationRad)), Math.abs(Math.sin(rotationRad))];
@@ -53,7 +53,7 @@ function measureLabelBox({ at, text, anchor, rotationDeg }: LabelShape): LabelBo
   };
 }
 
-function doBoxesOverlap(first: LabelBox, second: LabelBox): boolean {
+export function doBoxesOverlap(first: LabelBox, second: LabelBox): boolean {
   return (
     Math.abs(first.xPx - second.xPx) < (first.widthPx + second.widthPx) / 2 + LABEL_GAP_PX &&
     Math.abs(first.yPx - second.yPx) < (first.heightPx + second.heightPx) / 2
