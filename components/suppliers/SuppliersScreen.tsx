@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
@@ -8,33 +7,16 @@ import { useLocale } from '@/contexts/SettingsContext';
 import { useRequests } from '@/hooks/requests/useRequests';
 import { useSuppliers } from '@/hooks/suppliers/useSuppliers';
 import { useSheet } from '@/hooks/useSheet';
-import { REQUEST_STATUSES } from '@/lib/requests';
 import { MERCHANT_COUNT } from '@/lib/suppliers';
+import { RequestCountsRow } from '../requests/RequestCountsRow';
 import { Button, EmptyState, ListHeading, ListRow, QueryView, Screen, VirtualList } from '../ui';
 import { SupplierRow } from './SupplierRow';
 import { SupplierSheet, type SupplierSubject } from './SupplierSheet';
 
-function AllRequestsRow(): ReactElement {
-  const { translate } = useLocale();
-  const requests = useRequests().data ?? [];
-  const statusCounts = REQUEST_STATUSES.flatMap((status) => {
-    const count = requests.filter((request) => request.status === status).length;
-    return count > 0 ? `${translate(`requestStatus.${status}`)}\u00a0${count}` : [];
-  });
-  return (
-    <ListRow
-      icon={FileText}
-      hasChevron
-      title={translate('requests.title')}
-      subtitle={statusCounts.join(' · ')}
-      onPress={() => router.navigate('/requests')}
-    />
-  );
-}
-
 export function SuppliersScreen(): ReactElement {
   const { translate } = useLocale();
   const query = useSuppliers();
+  const requests = useRequests().data ?? [];
   const sheet = useSheet<SupplierSubject>();
   return (
     <Screen
@@ -53,7 +35,7 @@ export function SuppliersScreen(): ReactElement {
             renderItem={({ item }) => <SupplierRow supplier={item} onPress={() => sheet.open({ supplier: item })} />}
             ListHeaderComponent={
               <>
-                <AllRequestsRow />
+                <RequestCountsRow requests={requests} onPress={() => router.navigate('/requests')} />
                 <ListRow
                   icon={BookOpen}
                   hasChevron

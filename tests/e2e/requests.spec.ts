@@ -86,7 +86,7 @@ test('check 6: the reference of a deleted request is not reused', async ({ app }
   await app.answerDialog('Delete');
   await app.answerDialog('Delete');
   await expect(app.getByTestId('line-row')).toBeVisible();
-  await expect(app.getByTestId('request-row')).toHaveCount(0);
+  await expect(app.getButton(/^Quotes and orders/)).toBeHidden();
 
   await app.page.reload();
   await app.press('Request quote');
@@ -112,6 +112,7 @@ test('a draft keeps its input and number through a failed PDF, a cancelled mail 
 
   await expect(app.getButton('Status: Sent')).toBeVisible();
   await app.press('Back');
+  await app.press(/^Quotes and orders/);
   await expect(app.getByTestId('request-row')).toContainText(`Q-${YEAR}-0001`);
 });
 
@@ -188,7 +189,8 @@ test('an order from an outdated quote can take the current list, as whole bars p
     { length: '2500', quantity: '4' },
     { length: '7000', quantity: '1' },
   ]);
-  await app.getByTestId('request-row').click();
+  await app.press(/^Quotes and orders/);
+  await app.press(/^Muster Stahl/);
   await app.press('Turn into an order');
   await app.press('Use the current list');
   await app.pickRadio('Whole bars');
