@@ -497,7 +497,7 @@ export const plateIssue = {
     nl: '{{shortfall}} te dicht bij de rand: er blijft {{web}} staal over, {{min}} is nodig.',
     de: '{{shortfall}} zu nah am Rand: Es bleiben {{web}} Steg, nötig sind {{min}}.',
     fr: 'Trop près du bord de {{shortfall}} : il reste {{web}} de matière, il en faut {{min}}.',
-    es: 'Faltan {{shortfall}} hasta el borde: quedan {{web}} de material y se necesitan {{min}}.',
+    es: 'Está {{shortfall}} demasiado cerca del borde: quedan {{web}} de material y se necesitan {{min}}.',
   },
   overlaps: {
     en: 'Overlaps another opening by {{distance}}.',
@@ -543,8 +543,8 @@ export const plateIssue = {
   },
   boltNearEdge: {
     en: 'Its centre is {{distance}} from the edge. If it takes a bolt, EN 1993-1-8 asks for {{min}}.',
-    nl: 'Het hart ligt {{distance}} van de rand. Voor een bout vraagt EN 1993-1-8 {{min}}.',
-    de: 'Die Mitte liegt {{distance}} vom Rand. Für eine Schraube verlangt EN 1993-1-8 {{min}}.',
+    nl: 'Het hart ligt {{distance}} van de rand. Voor een bout vraagt EN 1993-1-8 minstens {{min}}.',
+    de: 'Die Mitte liegt {{distance}} vom Rand. Für eine Schraube verlangt EN 1993-1-8 mindestens {{min}}.',
     fr: 'Son centre est à {{distance}} du bord. Pour un boulon, l’EN 1993-1-8 demande {{min}}.',
     es: 'Su centro está a {{distance}} del borde. Para un tornillo, EN 1993-1-8 pide {{min}}.',
   },

@@ -1,6 +1,7 @@
 import {
   type CanvasSize,
   type Emphasis,
+  estimateTextWidthPx,
   LABEL_FONT_SIZE_PX,
   type LabelShape,
   type Shape,
@@ -17,12 +18,11 @@ export type Annotation = { paths: string[]; candidates: ((emphasis?: Emphasis) =
 
 export type CanvasBox = { leftPx: number; topPx: number; rightPx: number; bottomPx: number };
 
-const CHARACTER_WIDTH_PX = 0.6 * LABEL_FONT_SIZE_PX;
 const LABEL_PADDING_PX = 2;
 const ANCHOR_SHIFTS = { start: 0.5, middle: 0, end: -0.5 };
 
 function measureLabelBox({ at, text, anchor, rotationDeg }: LabelShape): CanvasBox {
-  const textWidthPx = text.length * CHARACTER_WIDTH_PX;
+  const textWidthPx = estimateTextWidthPx(text);
   const [cos, sin] = [Math.abs(Math.cos(toRadians(rotationDeg))), Math.abs(Math.sin(toRadians(rotationDeg)))];
   const halfWidthPx = (textWidthPx * cos + LABEL_FONT_SIZE_PX * sin) / 2 + LABEL_PADDING_PX;
   const halfHeightPx = (textWidthPx * sin + LABEL_FONT_SIZE_PX * cos) / 2;
@@ -35,14 +35,14 @@ function measureLabelBox({ at, text, anchor, rotationDeg }: LabelShape): CanvasB
   };
 }
 
-function overlapsAny(box: CanvasBox, others: CanvasBox[]): boolean {
-  return others.some(
+function countOverlaps(box: CanvasBox, others: CanvasBox[]): number {
+  return others.filter(
     (other) =>
       box.leftPx < other.rightPx &&
       other.leftPx < box.rightPx &&
       box.topPx < other.bottomPx &&
       other.topPx < box.bottomPx,
-  );
+  ).length;
 }
 
 function isOnCanvas({ leftPx, topPx, rightPx, bottomPx }: CanvasBox, { widthPx, heightPx }: CanvasSize): boolean {
@@ -68,13 +68,14 @@ export function placeAnnotations(
   const ordered = [...annotations.filter(isActive), ...annotations.filter((annotation) => !isActive(annotation))];
   return ordered.flatMap((annotation) => {
     let chosen: Shape[] = [];
+    let minObstacleCount = Infinity;
     for (const drawCandidate of annotation.candidates) {
       const shapes = drawCandidate(isActive(annotation) ? 'active' : undefined);
       const boxes = listLabelBoxes(shapes);
-      if (boxes.some((box) => !isOnCanvas(box, size) || overlapsAny(box, occupied))) continue;
-      const isUnobstructed = !boxes.some((box) => overlapsAny(box, obstacles));
-      if (isUnobstructed || chosen.length === 0) chosen = shapes;
-      if (isUnobstructed) break;
+      if (boxes.some((box) => !isOnCanvas(box, size) || countOverlaps(box, occupied) > 0)) continue;
+      const obstacleCount = boxes.reduce((count, box) => count + countOverlaps(box, obstacles), 0);
+      if (obstacleCount < minObstacleCount) [chosen, minObstacleCount] = [shapes, obstacleCount];
+      if (obstacleCount === 0) break;
     }
     occupied.push(...listLabelBoxes(chosen));
     return chosen;
