@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { KeyRowHost } from './fields/KeyRow';
 import { Text } from './Text';
 import { createStyles, LAYOUT, RADIUS, SPACE } from './theme';
 
@@ -18,13 +19,15 @@ export function Row({ minCellWidth = 130, children }: { minCellWidth?: number; c
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child) => (
-          <View key={child.key} style={[styles.cell, { flexBasis: minCellWidth * fontScale }]}>
-            {child}
-          </View>
-        ))}
+      <KeyRowHost>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((child) => (
+            <View key={child.key} style={[styles.cell, { flexBasis: minCellWidth * fontScale }]}>
+              {child}
+            </View>
+          ))}
+      </KeyRowHost>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { applyImperialKey, INCH_FRACTION_KEYS, type ParseResult } from '@/lib/units';
 import { IconButton } from '../Button';
 import { Chip, ChipRow } from '../Chips';
@@ -80,10 +81,11 @@ export function NumberField(props: NumberFieldProps): ReactElement {
     setIsTyping(true);
     onChange(nextValue);
   };
-  const applyKey = (key: string): void => {
+  const applyKey = useStableCallback((key: string): void => {
     changeText(applyImperialKey(text, key));
     setIsUsingKeyRow(true);
-  };
+  });
+  const imperialKeys = useMemo(() => <ImperialKeys onKey={applyKey} />, [applyKey]);
   const handleBlur = (): void => {
     setIsTyping(false);
     fieldProps.onBlur?.();
@@ -109,7 +111,7 @@ export function NumberField(props: NumberFieldProps): ReactElement {
       enterKeyHint="done"
       autoCorrect={false}
       selectTextOnFocus={!isUsingKeyRow}
-      keyRow={hasImperialKeys ? <ImperialKeys onKey={applyKey} /> : null}
+      keyRow={hasImperialKeys ? imperialKeys : null}
       trailing={
         <>
           {unitSymbol && !hasOwnUnit ? (

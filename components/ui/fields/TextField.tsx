@@ -6,6 +6,7 @@ import { Column } from '../layout';
 import { SheetContext } from '../Sheet';
 import { Text } from '../Text';
 import { createStyles, FONTS, RADIUS, SPACE, TOUCH_TARGET, useColors } from '../theme';
+import { KeyRow } from './KeyRow';
 
 export type FieldProps = {
   label: string;
@@ -96,7 +97,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         />
         {trailing}
       </View>
-      {isActive ? keyRow : null}
+      {isActive && keyRow ? <KeyRow keys={keyRow} /> : null}
       {error ? (
         <Text role="alert" variant="label" color="error">
           {error}

@@ -136,6 +136,7 @@ export class AppDriver {
       await this.fillFields({ Length: length, Quantity: quantity, 'Piece mark': mark });
       await this.press('Add');
       await this.getByTestId('line-mass').getByText('–').waitFor();
+      await this.getButton('Add').and(this.page.locator('[aria-busy=false]')).waitFor();
     }
     await this.press('Done');
     await this.waitForSheetToClose();
