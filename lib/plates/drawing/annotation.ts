@@ -1,13 +1,12 @@
 import {
   type CanvasSize,
+  doBoxesOverlap,
   type Emphasis,
-  estimateTextWidthPx,
-  LABEL_FONT_SIZE_PX,
-  type LabelShape,
+  type LabelBox,
+  measureLabelBox,
   type Shape,
   type Viewport,
 } from '../../drawing';
-import { toRadians } from '../../geometry';
 import type { Formatter } from '../../units';
 import type { PlateLayout } from '../layout';
 
@@ -16,44 +15,19 @@ export type DrawingContext = { layout: PlateLayout; viewport: Viewport; formatte
 /** A dimension or callout. `paths` are the inputs that it shows; `candidates` are its positions, best first. */
 export type Annotation = { paths: string[]; candidates: ((emphasis?: Emphasis) => Shape[])[] };
 
-export type CanvasBox = { leftPx: number; topPx: number; rightPx: number; bottomPx: number };
-
-const LABEL_PADDING_PX = 2;
-const ANCHOR_SHIFTS = { start: 0.5, middle: 0, end: -0.5 };
-
-function measureLabelBox({ at, text, anchor, rotationDeg }: LabelShape): CanvasBox {
-  const textWidthPx = estimateTextWidthPx(text);
-  const [cos, sin] = [Math.abs(Math.cos(toRadians(rotationDeg))), Math.abs(Math.sin(toRadians(rotationDeg)))];
-  const halfWidthPx = (textWidthPx * cos + LABEL_FONT_SIZE_PX * sin) / 2 + LABEL_PADDING_PX;
-  const halfHeightPx = (textWidthPx * sin + LABEL_FONT_SIZE_PX * cos) / 2;
-  const centerXPx = at.xPx + ANCHOR_SHIFTS[anchor] * textWidthPx;
-  return {
-    leftPx: centerXPx - halfWidthPx,
-    rightPx: centerXPx + halfWidthPx,
-    topPx: at.yPx - halfHeightPx,
-    bottomPx: at.yPx + halfHeightPx,
-  };
+function countOverlaps(box: LabelBox, others: LabelBox[]): number {
+  return others.filter((other) => doBoxesOverlap(box, other)).length;
 }
 
-function countOverlaps(box: CanvasBox, others: CanvasBox[]): number {
-  return others.filter(
-    (other) =>
-      box.leftPx < other.rightPx &&
-      other.leftPx < box.rightPx &&
-      box.topPx < other.bottomPx &&
-      other.topPx < box.bottomPx,
-  ).length;
+function isOnCanvas({ xPx, yPx, widthPx, heightPx }: LabelBox, canvas: CanvasSize): boolean {
+  return Math.min(xPx, canvas.widthPx - xPx) >= widthPx / 2 && Math.min(yPx, canvas.heightPx - yPx) >= heightPx / 2;
 }
 
-function isOnCanvas({ leftPx, topPx, rightPx, bottomPx }: CanvasBox, { widthPx, heightPx }: CanvasSize): boolean {
-  return leftPx >= 0 && topPx >= 0 && rightPx <= widthPx && bottomPx <= heightPx;
-}
-
-function listLabelBoxes(shapes: Shape[]): CanvasBox[] {
+function listLabelBoxes(shapes: Shape[]): LabelBox[] {
   return shapes.filter((shape) => shape.kind === 'label').map(measureLabelBox);
 }
 
-type PlacementOptions = { size: CanvasSize; obstacles: CanvasBox[]; activePath?: string };
+type PlacementOptions = { size: CanvasSize; obstacles: LabelBox[]; activePath?: string };
 
 /**
  * Places annotations greedily, those of `activePath` first. One whose label would be clipped or overlap
@@ -64,7 +38,7 @@ export function placeAnnotations(
   { size, obstacles, activePath = '' }: PlacementOptions,
 ): Shape[] {
   const isActive = ({ paths }: Annotation): boolean => paths.includes(activePath);
-  const occupied: CanvasBox[] = [];
+  const occupied: LabelBox[] = [];
   const ordered = [...annotations.filter(isActive), ...annotations.filter((annotation) => !isActive(annotation))];
   return ordered.flatMap((annotation) => {
     let chosen: Shape[] = [];
