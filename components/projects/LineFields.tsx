@@ -4,7 +4,7 @@ import { useLocale } from '@/contexts/SettingsContext';
 import type { LineForm } from '@/hooks/projects/useLineForm';
 import type { Profile } from '@/lib/profiles';
 import { LINE_LIMITS } from '@/lib/projects';
-import { CountField, LengthField, NO_VALUE, Readout, Row, TextField } from '../ui';
+import { FormQuantityField, FormTextField, LengthField, NO_VALUE, Readout, Row } from '../ui';
 import { EndCutsField } from './EndCutsField';
 import { GradeField } from './GradeField';
 
@@ -46,30 +46,14 @@ export function LineFields({ lineForm: { form }, profile, onSubmit }: LineFields
         )}
       />
       <Row>
-        <Controller
-          control={form.control}
-          name="quantity"
-          render={({ field, fieldState }) => (
-            <CountField
-              {...field}
-              label={translate('common.quantity')}
-              onSubmit={onSubmit}
-              error={fieldState.error ? translate('field.wholeRange', { min: 1, max: maxQuantity }) : undefined}
-            />
-          )}
-        />
-        <Controller
+        <FormQuantityField control={form.control} name="quantity" max={maxQuantity} onSubmit={onSubmit} />
+        <FormTextField
           control={form.control}
           name="mark"
-          render={({ field, fieldState }) => (
-            <TextField
-              {...field}
-              label={translate('common.mark')}
-              autoCorrect={false}
-              onSubmit={onSubmit}
-              error={fieldState.error ? translate('field.tooLong', { max: maxMarkLength }) : undefined}
-            />
-          )}
+          label={translate('common.mark')}
+          autoCorrect={false}
+          onSubmit={onSubmit}
+          invalidMessage={translate('field.tooLong', { max: maxMarkLength })}
         />
       </Row>
       <Controller

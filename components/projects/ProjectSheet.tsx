@@ -14,7 +14,7 @@ import {
   updateProject,
 } from '@/lib/projects';
 import { DISPLAY_UNITS } from '@/lib/units';
-import { Button, DecimalField, Sheet, type SheetControl, TextField } from '../ui';
+import { Button, DecimalField, FormTextField, Sheet, type SheetControl } from '../ui';
 
 /** Edits `project`, or creates one and opens it. */
 export function ProjectSheet({ project, ...control }: SheetControl & { project?: Project }): ReactElement {
@@ -35,30 +35,20 @@ export function ProjectSheet({ project, ...control }: SheetControl & { project?:
 
   return (
     <Sheet {...control} title={translate(project ? 'projects.details' : 'projects.new')} isDirty={isDirty}>
-      <Controller
+      <FormTextField
         control={form.control}
         name="name"
-        render={({ field }) => (
-          <TextField
-            {...field}
-            label={translate('projects.name')}
-            autoFocus={!project}
-            onSubmit={submit.run}
-            error={errors.name ? translate('field.nameLength', { max: PROJECT_LIMITS.maxNameLength }) : undefined}
-          />
-        )}
+        label={translate('projects.name')}
+        autoFocus={!project}
+        onSubmit={submit.run}
+        invalidMessage={translate('field.nameLength', { max: PROJECT_LIMITS.maxNameLength })}
       />
-      <Controller
+      <FormTextField
         control={form.control}
         name="notes"
-        render={({ field }) => (
-          <TextField
-            {...field}
-            multiline
-            label={translate('projects.notes')}
-            error={errors.notes ? translate('field.tooLong', { max: PROJECT_LIMITS.maxNotesLength }) : undefined}
-          />
-        )}
+        multiline
+        label={translate('projects.notes')}
+        invalidMessage={translate('field.tooLong', { max: PROJECT_LIMITS.maxNotesLength })}
       />
       <Controller
         control={form.control}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useLocale, useSettings } from '@/contexts/SettingsContext';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/i18n';
 import { SIZINGS } from '@/lib/profiles';
 import { TRADE_DENSITY_KG_M3 } from '@/lib/projects';
 import { CURRENCY_CODES, DISPLAY_MODES } from '@/lib/settings';
 import { UNIT_SYSTEMS } from '@/lib/units';
+import { LanguageField } from '../suppliers/LanguageField';
 import { Card, Section, Segmented, SelectField, SwitchRow } from '../ui';
 
 export function MeasuringSettings(): ReactElement {
@@ -53,12 +53,7 @@ export function DisplaySettings(): ReactElement {
   return (
     <Section title={translate('settings.display')}>
       <Card isPadded>
-        <SelectField
-          label={translate('settings.language')}
-          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-          value={settings.language}
-          onChange={(language) => save.run({ language })}
-        />
+        <LanguageField value={settings.language} onChange={(language) => save.run({ language })} />
         <Segmented
           label={translate('settings.displayMode')}
           options={DISPLAY_MODES.map((value) => ({ value, label: translate(`settings.${value}`) }))}

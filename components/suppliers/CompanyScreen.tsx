@@ -6,8 +6,8 @@ import { useStore } from '@/contexts/StoreContext';
 import { useCompany } from '@/hooks/suppliers/useSuppliers';
 import { useSubmit } from '@/hooks/useSubmit';
 import { type Company, companySchema, CONTACT_LIMITS, saveCompany } from '@/lib/suppliers';
-import { Button, navigateBack, QueryScreen, Screen, useLeaveGuard } from '../ui';
-import { FormTextField, getContactFieldOptions } from './FormTextField';
+import { Button, FormTextField, navigateBack, QueryScreen, Screen, useLeaveGuard } from '../ui';
+import { getContactFieldOptions } from './contactFields';
 import { LogoEditor } from './LogoEditor';
 
 function CompanyForm({ company }: { company: Company }): ReactElement {

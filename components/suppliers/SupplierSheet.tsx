@@ -18,8 +18,8 @@ import {
   type SupplierDetails,
   supplierDetailsSchema,
 } from '@/lib/suppliers';
-import { Button, Row, SelectField, Sheet, type SheetControl, useConfirm } from '../ui';
-import { FormTextField, getContactFieldOptions } from './FormTextField';
+import { Button, FormTextField, Row, SelectField, Sheet, type SheetControl, useConfirm } from '../ui';
+import { getContactFieldOptions } from './contactFields';
 import { LanguageField } from './LanguageField';
 
 /** `supplier` is edited, and `guideDetails` prefill a new one. With neither, the form starts empty. */

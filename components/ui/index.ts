@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Chips';
 export * from './Collapsible';
 export * from './Dialog';
+export * from './fields/formFields';
 export * from './fields/NumberField';
 export * from './fields/SearchField';
 export * from './fields/SelectField';

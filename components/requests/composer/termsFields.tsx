@@ -4,9 +4,9 @@ import { useLocale } from '@/contexts/SettingsContext';
 import { type ComposerValues, DELIVERY_METHODS, MAX_REMARK_LENGTH } from '@/lib/requests';
 import { CONTACT_LIMITS } from '@/lib/suppliers';
 import { UNIT_SYSTEMS } from '@/lib/units';
-import { FormTextField, getContactFieldOptions } from '../../suppliers/FormTextField';
+import { getContactFieldOptions } from '../../suppliers/contactFields';
 import { LanguageField } from '../../suppliers/LanguageField';
-import { Row, Segmented, SwitchRow } from '../../ui';
+import { FormTextField, Row, Segmented, SwitchRow } from '../../ui';
 import { RequestedDateField } from './RequestedDateField';
 
 type TermsFieldsProps = { control: Control<ComposerValues> };
