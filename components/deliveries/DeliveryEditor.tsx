@@ -121,4 +121,6 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({
+  controls: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

@@ -40,7 +40,7 @@ export function PhotoSplit({ job, children }: { job: ScanJob; children: ReactNod
     );
     return (
       <View style={[styles.topPane, isKeyboardVisible ? styles.collapsed : null]}>
-        <JobPhoto job={job} isFittedToWidth extraControl={hideButton} />
+        <JobPhoto job={job} isCompact extraControl={hideButton} />
       </View>
     );
   };

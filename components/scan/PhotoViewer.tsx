@@ -12,13 +12,13 @@ const MAX_SCALE = 12;
 
 export type PhotoViewerProps = {
   uri: string;
-  /** Starts zoomed to the top of the photo at full width, for a viewer too low to show a whole page legibly. */
-  isFittedToWidth?: boolean;
+  /** For a low viewer: starts at the top of the photo at full width, and omits the zoom buttons that would cover it. */
+  isCompact?: boolean;
   extraControl?: ReactNode;
 };
 
 /** Fills its parent. It zooms by pinch, double tap or button. */
-export function PhotoViewer({ uri, isFittedToWidth, extraControl }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({ uri, isCompact, extraControl }: PhotoViewerProps): ReactElement {
   const { translate } = useLocale();
   const styles = useStyles();
   const zoom = useRef<ResumableZoomRefType>(null);
@@ -37,7 +37,7 @@ export function PhotoViewer({ uri, isFittedToWidth, extraControl }: PhotoViewerP
   const zoomBy = (factor: number): void => zoom.current?.zoom(zoom.current.getState().scale * factor);
   const rotatePhoto = (): void => setRotationDeg((rotationDeg + 90) % 360);
   const resetZoom = (): void => {
-    const scale = isFittedToWidth ? viewport.width / frameSize.width : 1;
+    const scale = isCompact ? viewport.width / frameSize.width : 1;
     const translateY = (frameSize.height * scale - viewport.height) / 2;
     // ResumableZoom clamps to sizes that it measures in the same layout pass.
     requestAnimationFrame(() => zoom.current?.setTransformState({ scale, translateX: 0, translateY }, false));
@@ -58,9 +58,13 @@ export function PhotoViewer({ uri, isFittedToWidth, extraControl }: PhotoViewerP
           </View>
         </ResumableZoom>
       ) : null}
-      <View style={styles.controls}>
-        <IconButton icon={ZoomOut} label={translate('common.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
-        <IconButton icon={ZoomIn} label={translate('common.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
+      <View style={[styles.controls, isCompact ? styles.atTop : styles.atBottom]}>
+        {isCompact ? null : (
+          <>
+            <IconButton icon={ZoomOut} label={translate('common.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+            <IconButton icon={ZoomIn} label={translate('common.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
+          </>
+        )}
         <IconButton icon={RotateCw} label={translate('scan.rotate')} onPress={rotatePhoto} />
         {extraControl}
       </View>
@@ -72,10 +76,11 @@ const useStyles = createStyles((colors) => ({
   viewport: { flex: 1, overflow: 'hidden', backgroundColor: colors.steel },
   zoomArea: { position: 'absolute', inset: 0 },
   frame: { alignItems: 'center', justifyContent: 'center' },
+  atTop: { top: SPACE.xs },
+  atBottom: { bottom: SPACE.xs },
   controls: {
     position: 'absolute',
     right: SPACE.xs,
-    bottom: SPACE.xs,
     flexDirection: 'row',
     backgroundColor: colors.surface,
     borderRadius: RADIUS,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useRequestAccess } from '@/contexts/EntitlementContext';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useDisplayStatus } from '@/hooks/scan/useScanJobs';
@@ -70,19 +70,22 @@ export function ScanStatusScreen({ job }: { job: ScanJob }): ReactElement {
       actions={<DiscardScanButton job={job} isDisabled={status === 'processing'} />}
       footer={renderButtons()}
     >
-      <View testID="scan-status" aria-live="polite" style={[styles.status, { backgroundColor: colors[ground] }]}>
-        {status === 'processing' ? <ActivityIndicator aria-hidden size="large" color={colors.accent} /> : null}
-        <View style={styles.texts}>
-          <Text variant="heading">{translate(`scan.${status}`)}</Text>
-          <Text color={ink}>{describeStatus(job, translate)}</Text>
+      <ScrollView style={styles.scroller}>
+        <View testID="scan-status" aria-live="polite" style={[styles.status, { backgroundColor: colors[ground] }]}>
+          {status === 'processing' ? <ActivityIndicator aria-hidden size="large" color={colors.accent} /> : null}
+          <View style={styles.texts}>
+            <Text variant="heading">{translate(`scan.${status}`)}</Text>
+            <Text color={ink}>{describeStatus(job, translate)}</Text>
+          </View>
         </View>
-      </View>
+      </ScrollView>
       <JobPhoto job={job} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, padding: SPACE.lg },
   texts: { flex: 1, gap: SPACE.xs },
 });

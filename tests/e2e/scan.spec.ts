@@ -5,7 +5,9 @@ import { expect, test } from './support/test';
 
 test.beforeEach(({ app }) => openDrawingScan(app));
 
-test('check 9: an offline scan is queued, and uses one scan on reconnect', async ({ app, context }) => {
+test('check 9: an offline scan is queued, and uses one scan on reconnect', async ({ app, page, context }) => {
+  // Chromium refetches the favicon on each navigation, and logs a console error when offline.
+  await page.locator('link[rel=icon]').evaluate((link) => link.setAttribute('href', 'data:,'));
   await context.setOffline(true);
   await scanFirstPhoto(app);
   await expect(app.getByTestId('scan-status')).toContainText('Will send when online');

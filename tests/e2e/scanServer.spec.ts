@@ -46,7 +46,7 @@ test('a photo goes through the real server into a project', async ({ app }) => {
   await app.press('Add 9 lines');
 
   const expectedTexts = readFixtureLines('01-nl-cutlist-clean').map(({ designation, quantity, lengthMm, grade }) => {
-    const size = designation.split(' ')[1].replace(',', '.');
+    const size = designation.split(' ')[1].replaceAll(',', '.');
     return `${size}${quantity} × ${lengthMm} mm${grade}`;
   });
   await expect(app.getByTestId('line-row')).toContainText(expectedTexts);

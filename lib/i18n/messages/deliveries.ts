@@ -46,11 +46,11 @@ export const deliveries = {
     es: 'Marcar a mano',
   },
   receivedCorrectly: {
-    en: 'Pieces received as ordered',
-    nl: 'Stuks volgens bestelling',
-    de: 'Stück wie bestellt erhalten',
-    fr: 'Pièces reçues conformes',
-    es: 'Piezas recibidas conformes',
+    en: 'Pieces as ordered',
+    nl: 'Stuks zoals besteld',
+    de: 'Stück wie bestellt',
+    fr: 'Pièces conformes',
+    es: 'Piezas conformes',
   },
   differences: { en: 'Differences', nl: 'Verschillen', de: 'Abweichungen', fr: 'Écarts', es: 'Diferencias' },
   nothingYet: {
@@ -79,8 +79,8 @@ export const deliveries = {
   correct: { en: 'As ordered', nl: 'Klopt', de: 'Wie bestellt', fr: 'Conforme', es: 'Conforme' },
   uncertain: {
     en: 'Check the reading',
-    nl: 'Lezing nakijken',
-    de: 'Lesung prüfen',
+    nl: 'Even nakijken',
+    de: 'Bitte prüfen',
     fr: 'Lecture à vérifier',
     es: 'Revise la lectura',
   },
