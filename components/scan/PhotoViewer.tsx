@@ -1,9 +1,10 @@
+import { Image } from 'expo-image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Image, type LayoutChangeEvent, View } from 'react-native';
-import { fitContainer, ResumableZoom, type ResumableZoomRefType, useImageResolution } from 'react-native-zoom-toolkit';
+import { type LayoutChangeEvent, View } from 'react-native';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { useLocale } from '@/contexts/SettingsContext';
 import { createStyles, IconButton, RADIUS, SPACE } from '../ui';
 
@@ -22,12 +23,11 @@ export function PhotoViewer({ uri, isCompact, extraControl }: PhotoViewerProps):
   const { translate } = useLocale();
   const styles = useStyles();
   const zoom = useRef<ResumableZoomRefType>(null);
-  const { resolution } = useImageResolution({ uri });
+  const [aspectRatio, setAspectRatio] = useState(1);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [rotationDeg, setRotationDeg] = useState(0);
 
   const isSideways = rotationDeg % 180 !== 0;
-  const aspectRatio = resolution ? resolution.width / resolution.height : 1;
   const frameSize = fitContainer(isSideways ? 1 / aspectRatio : aspectRatio, viewport);
   const imageSize = isSideways ? { width: frameSize.height, height: frameSize.width } : frameSize;
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
@@ -45,14 +45,19 @@ export function PhotoViewer({ uri, isCompact, extraControl }: PhotoViewerProps):
 
   return (
     <View testID="scan-photo" style={styles.viewport} onLayout={handleLayout}>
-      {resolution && viewport.height > 0 ? (
+      {viewport.height > 0 ? (
         <ResumableZoom ref={zoom} extendGestures maxScale={MAX_SCALE} style={styles.zoomArea}>
           <View style={[styles.frame, frameSize]} onLayout={resetZoom}>
             <Image
               source={{ uri }}
               accessibilityLabel={translate('scan.photo')}
-              // Android may otherwise decode at the view's size, which blurs a zoomed photo.
-              resizeMethod="scale"
+              contentFit="contain"
+              // A cached copy would outlive the job's file.
+              cachePolicy="none"
+              // Decoding at the view's size would blur a zoomed photo.
+              allowDownscaling={false}
+              draggable={false}
+              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
               style={[imageSize, { transform: [{ rotate: `${rotationDeg}deg` }] }]}
             />
           </View>

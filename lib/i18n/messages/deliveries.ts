@@ -1,7 +1,6 @@
 import type { Messages } from '../languages';
 
 export const deliveries = {
-  title: { en: 'Deliveries', nl: 'Leveringen', de: 'Lieferungen', fr: 'Livraisons', es: 'Entregas' },
   delivery: { en: 'Delivery', nl: 'Levering', de: 'Lieferung', fr: 'Livraison', es: 'Entrega' },
   chooseOrder: {
     en: 'Which order was delivered?',
