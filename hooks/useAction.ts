@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useToast } from '@/contexts/ToastContext';
 import { UserError } from '@/lib/i18n';
 import { AccessDeniedError, type ActionAccess, useAccessGuard } from './useAccessGuard';
+import { useStableCallback } from './useStableCallback';
 
 export type { ActionAccess };
 export type Action<Arguments extends unknown[]> = {
@@ -54,10 +55,5 @@ export function useAction<Arguments extends unknown[]>(
     }
   };
 
-  const latestExecute = useRef(execute);
-  useLayoutEffect(() => {
-    latestExecute.current = execute;
-  });
-  const run = useCallback((...args: Arguments) => latestExecute.current(...args), []);
-  return { run, isPending };
+  return { run: useStableCallback(execute), isPending };
 }

@@ -2,19 +2,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useLocale } from '@/contexts/SettingsContext';
-import { useStore } from '@/contexts/StoreContext';
 import { useDeleteLine } from '@/hooks/projects/useDeleteLine';
 import { useLineForm } from '@/hooks/projects/useLineForm';
+import { useUpdateLine } from '@/hooks/projects/useUpdateLine';
 import { useSubmit } from '@/hooks/useSubmit';
 import { getProfile } from '@/lib/profiles';
-import { type Line, updateLine } from '@/lib/projects';
+import type { Line } from '@/lib/projects';
 import { WorkingPanel } from '../calculation/WorkingPanel';
 import { ProfileField } from '../library/ProfileField';
 import { Button, Row, Sheet, type SheetControl } from '../ui';
 import { LineFields, LineWeightReadout } from './LineFields';
 
 export function EditLineSheet({ line, ...control }: SheetControl & { line: Line }): ReactElement {
-  const store = useStore();
+  const updateLine = useUpdateLine();
   const { translate } = useLocale();
   const lineForm = useLineForm(line);
   const { form, weight } = lineForm;
@@ -22,7 +22,7 @@ export function EditLineSheet({ line, ...control }: SheetControl & { line: Line 
   const profile = getProfile(profileField.value);
   const deleteLine = useDeleteLine();
   const submit = useSubmit(form, 'paid', async (values) => {
-    await updateLine(store, { ...line, ...values });
+    await updateLine({ ...line, ...values });
     control.onClose();
   });
   const deleteAndClose = async (): Promise<void> => {

@@ -19,9 +19,13 @@ export function useProjectSummaries(): UseQueryResult<ProjectSummary[]> {
   return useStoreQuery(['projectSummaries'], listProjectSummaries);
 }
 
+export function getProjectContentsKey(projectId: string): string[] {
+  return ['projectContents', projectId];
+}
+
 /** The data is null if the project does not exist. */
 export function useProjectContents(projectId: string): UseQueryResult<ProjectContents | null> {
-  return useStoreQuery(['projectContents', projectId], (store) => loadProjectContents(store, projectId));
+  return useStoreQuery(getProjectContentsKey(projectId), (store) => loadProjectContents(store, projectId));
 }
 
 export function useLastEnteredLine(): LineInput | null {

@@ -27,14 +27,21 @@ export type ProjectContents = {
 };
 export type ProjectSummary = Project & { massKg: number; pieceCount: number };
 
+function createContents(project: Project, lines: Line[], plates: SavedPlate[]): ProjectContents {
+  const profileTotals = summarizeByProfile(lines);
+  const totals = sumTotals([...profileTotals, ...plates.map(summarizePlate)]);
+  return { project, lines, plates, profileTotals, totals };
+}
+
+export function replaceLine({ project, lines, plates }: ProjectContents, changedLine: Line): ProjectContents {
+  const changedLines = lines.map((line) => (line.id === changedLine.id ? changedLine : line));
+  return createContents(project, changedLines, plates);
+}
+
 export async function loadProjectContents(store: Store, projectId: string): Promise<ProjectContents | null> {
   const project = await findProject(store, projectId);
   if (!project) return null;
-  const lines = await listLines(store, projectId);
-  const profileTotals = summarizeByProfile(lines);
-  const plates = await listProjectPlates(store, projectId);
-  const totals = sumTotals([...profileTotals, ...plates.map(summarizePlate)]);
-  return { project, lines, plates, profileTotals, totals };
+  return createContents(project, await listLines(store, projectId), await listProjectPlates(store, projectId));
 }
 
 type Subtotal = { projectId: string; massKg: number; pieceCount: number };
