@@ -54,7 +54,9 @@ export function useListImport(): ListImport {
     readText: (text) => startRead(async () => ({ sheets: await loadTextSheets(text) })),
     readClipboard: () =>
       startRead(async () => {
-        const text = await getStringAsync();
+        const text = await getStringAsync().catch(() => {
+          throw new UserError('lists.clipboardDenied');
+        });
         if (text.trim() === '') throw new UserError('lists.emptyClipboard');
         return { sheets: await loadTextSheets(text) };
       }),

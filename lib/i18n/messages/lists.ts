@@ -92,6 +92,13 @@ export const lists = {
     fr: 'Cette liste est vide. Choisissez un autre fichier, ou collez le texte.',
     es: 'Esta lista está vacía. Elija otro archivo o pegue el texto.',
   },
+  clipboardDenied: {
+    en: 'The clipboard cannot be read. Paste the list in the field instead.',
+    nl: 'Het klembord is niet te lezen. Plak de lijst in het veld.',
+    de: 'Die Zwischenablage lässt sich nicht lesen. Fügen Sie die Liste in das Feld ein.',
+    fr: 'Le presse-papiers est inaccessible. Collez la liste dans le champ.',
+    es: 'No se puede leer el portapapeles. Pegue la lista en el campo.',
+  },
   emptyClipboard: {
     en: 'There is no text to paste. Copy the list first.',
     nl: 'Er is geen tekst om te plakken. Kopieer eerst de lijst.',
