@@ -4,6 +4,16 @@ import { createPickedFile, readListFixture } from '../support/lists';
 import { createProjectWithLines } from '../support/projects';
 import { renderApp } from './renderApp';
 
+const GATE_CSV = readListFixture('gate.csv').toString();
+
+// A phone has no Buffer. If @exodus/bytes finds one while it loads, it takes Expo's UTF-8-only TextDecoder for Node's.
+beforeAll(() => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+});
+
 test('the route /project/[projectId]/import weighs typed notes', async () => {
   const database = createTestStorage();
   const project = await createProjectWithLines(await createTestStore(database));
@@ -14,8 +24,13 @@ test('the route /project/[projectId]/import weighs typed notes', async () => {
   expect(await screen.findByTestId('review-mass')).toHaveTextContent('403.2 kg');
 });
 
-test.each(['gate.csv', 'gate.xlsx'])('the route /import reads the picked file %s', async (name) => {
-  await renderApp('/import', { pickFile: async () => createPickedFile(readListFixture(name), name) });
+test.each([
+  ['UTF-8', Buffer.from(GATE_CSV)],
+  ['Windows-1252', Buffer.from(GATE_CSV, 'latin1')],
+  ['UTF-16', Buffer.from(`\ufeff${GATE_CSV}`, 'utf16le')],
+  ['XLSX', readListFixture('gate.xlsx')],
+])('the route /import reads a picked %s file', async (_, bytes) => {
+  await renderApp('/import', { pickFile: async () => createPickedFile(bytes) });
   fireEvent.press(screen.getByText('Choose a file'));
 
   expect(await screen.findByRole('button', { name: 'Add 5 lines' })).toBeEnabled();
