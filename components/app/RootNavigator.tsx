@@ -10,6 +10,9 @@ import { DialogHost, useColors } from '../ui';
 import { ToastHost } from '../ui/ToastHost';
 import { renderScreenBoundary } from './ScreenBoundary';
 
+// On iOS, swiping back from anywhere but the edge would compete with dragging a model or a photo.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const isDark = useThemeName() === 'dark';
   const { background } = useColors();
@@ -22,7 +25,7 @@ export function RootNavigator(): ReactElement {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View testID="app" style={{ flex: 1, overflow: 'hidden' }}>
         <BottomSheetModalProvider>
-          <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary} />
+          <Stack screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenBoundary} />
         </BottomSheetModalProvider>
         <ScanQueueRunner />
         <ToastHost />

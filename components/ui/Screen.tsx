@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '@/contexts/SettingsContext';
@@ -30,6 +30,8 @@ export type ScreenProps = {
 const MAX_TITLE_FONT_SCALE = 1.3;
 /** Keeps a field's error and key row above the keyboard too. */
 const KEYBOARD_CLEARANCE = 110;
+/** On a short screen, more would push the field under the pinned area. */
+const SHORT_SCREEN = { maxHeight: 700, keyboardClearance: 56 };
 
 /** Owns the insets, the title, the keyboard and scrolling. */
 export function Screen({
@@ -46,6 +48,7 @@ export function Screen({
   const styles = useStyles();
   const { translate } = useLocale();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const insetStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -83,7 +86,8 @@ export function Screen({
         <KeyboardAwareScrollView
           tabIndex={0}
           style={styles.fill}
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={height < SHORT_SCREEN.maxHeight ? SHORT_SCREEN.keyboardClearance : KEYBOARD_CLEARANCE}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
         >
           <View style={[styles.content, widthStyle]}>{children}</View>

@@ -15,9 +15,10 @@ import { Button, IconButton } from './Button';
 import { Text } from './Text';
 import { createStyles, LAYOUT, RADIUS, SPACE } from './theme';
 import { useConfirmDiscard } from './useConfirm';
+import { useScrollToFocusedField } from './useScrollToFocusedField';
 
 /** Null outside a sheet. */
-export const SheetContext = createContext<{ requestClose: () => void } | null>(null);
+export const SheetContext = createContext<{ requestClose: () => void; scrollToFocusedField: () => void } | null>(null);
 
 export type SheetControl = { isOpen: boolean; onClose: () => void };
 export type SheetProps = SheetControl & {
@@ -80,6 +81,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const confirmDiscard = useConfirmDiscard();
+  const { scrollViewRef, contentRef, scrollToFocusedField } = useScrollToFocusedField(isOpen);
 
   const requestClose = async (): Promise<void> => {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -116,7 +118,12 @@ export function Sheet({
       topInset={insets.top + SPACE.xl}
       style={{ marginHorizontal: Math.max(0, (width - LAYOUT.contentWidth) / 2) }}
     >
-      <BottomSheetScrollView testID="sheet" keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        testID="sheet"
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
+      >
         <View style={styles.background}>
           <View style={styles.header}>
             <View style={styles.titles}>
@@ -133,8 +140,12 @@ export function Sheet({
           </View>
           {pinned}
         </View>
-        <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }, isOpen ? null : styles.closing]}>
-          <SheetContext value={{ requestClose }}>{children}</SheetContext>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }, isOpen ? null : styles.closing]}
+        >
+          <SheetContext value={{ requestClose, scrollToFocusedField }}>{children}</SheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { useActiveField } from '@/contexts/ActiveFieldContext';
+import { useLocale } from '@/contexts/SettingsContext';
 import { Column } from '../layout';
 import { SheetContext } from '../Sheet';
 import { Text } from '../Text';
@@ -61,7 +62,9 @@ export function TextField(props: TextFieldProps): ReactElement {
     keyRow,
     ...inputProps
   } = props;
-  const Input = use(SheetContext) ? SheetTextInput : TextInput;
+  const sheet = use(SheetContext);
+  const { translate } = useLocale();
+  const Input = sheet ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const { isActive, activate } = useActiveField();
   const styles = useStyles();
@@ -69,6 +72,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const handleFocus = (): void => {
     setIsFocused(true);
     activate();
+    sheet?.scrollToFocusedField();
     onFocus?.();
   };
   const handleBlur = (): void => {
@@ -91,6 +95,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           onFocus={handleFocus}
           onBlur={handleBlur}
           onSubmitEditing={() => onSubmit?.()}
+          inputAccessoryViewButtonLabel={translate('common.done')}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}
           style={[styles.input, inputProps.multiline ? styles.multiline : null]}
