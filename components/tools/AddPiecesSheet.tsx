@@ -12,6 +12,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { formatProfileName, type Profile } from '@/lib/profiles';
 import { addLines, createLineDefaults, LINE_LIMITS } from '@/lib/projects';
 import { createPieceLine, type Piece, type PieceDetails, pieceDetailsSchema } from '@/lib/tools';
+import { OffcutWarning } from '../cutting/OffcutWarning';
 import { SectionThumbnail } from '../library/ProfileRow';
 import { GradeField } from '../projects/GradeField';
 import { EndCutsSummary } from '../projects/LineRow';
@@ -19,14 +20,20 @@ import { ProjectTargetField } from '../projects/ProjectTargetField';
 import { Button, Card, CountField, ListRow, Row, Sheet, type SheetControl, Text, TextField } from '../ui';
 
 type ProfilePieces = { profile: Profile; pieces: Piece[]; gradeCode: string };
+type ProfilePiecesViewProps = ProfilePieces & {
+  assemblyCount: number;
+  projectId: string | null;
+  onChangeGrade: (gradeCode: string) => void;
+};
 
 function ProfilePiecesView({
   profile,
   pieces,
   gradeCode,
   assemblyCount,
+  projectId,
   onChangeGrade,
-}: ProfilePieces & { assemblyCount: number; onChangeGrade: (gradeCode: string) => void }): ReactElement {
+}: ProfilePiecesViewProps): ReactElement {
   const { translate, formatter } = useLocale();
   return (
     <>
@@ -44,6 +51,13 @@ function ProfilePiecesView({
         ))}
       </Card>
       <GradeField sizing={profile.sizing} value={gradeCode} onChange={onChangeGrade} />
+      {pieces.map((piece, index) => (
+        <OffcutWarning
+          key={index}
+          line={{ ...piece, profileId: profile.id, gradeCode, mark: '' }}
+          projectId={projectId}
+        />
+      ))}
     </>
   );
 }
@@ -91,6 +105,7 @@ export function AddPiecesSheet({ pieces, ...control }: SheetControl & { pieces: 
           key={group.profile.id}
           {...group}
           assemblyCount={pieceDetailsSchema.shape.assemblyCount.safeParse(assemblyCount).data ?? 1}
+          projectId={targetState.target.projectId}
           onChangeGrade={(gradeCode) => setGradeCodes({ ...gradeCodes, [group.profile.id]: gradeCode })}
         />
       ))}

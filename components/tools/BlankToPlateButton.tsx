@@ -6,7 +6,7 @@ import type { Calculator } from '@/hooks/tools/useCalculator';
 import { useSheet } from '@/hooks/useSheet';
 import type { FlatBlank } from '@/lib/calc';
 import { PLATE_LIMITS } from '@/lib/plates/model';
-import type { BendingValues } from '@/lib/tools';
+import { type BendingValues, roundFlatLengthMm } from '@/lib/tools';
 import { Button, LengthField, Sheet } from '../ui';
 
 /** Asks for the width of the flat blank and opens it in the plate editor. */
@@ -26,7 +26,8 @@ export function BlankToPlateButton({ calculator }: { calculator: Calculator<Bend
   const openPlateEditor = (): void => {
     if (!result || !isWidthValid) return;
     sheet.close();
-    const params = { widthMm: result.flatMm.toFixed(2), heightMm: blankWidthMm, thicknessMm, gradeCode };
+    const widthMm = roundFlatLengthMm(result.flatMm, formatter.units).toFixed(4);
+    const params = { widthMm, heightMm: blankWidthMm, thicknessMm, gradeCode };
     router.navigate({ pathname: '/tools/plate', params });
   };
 

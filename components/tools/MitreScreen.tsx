@@ -17,7 +17,7 @@ import {
   updateToolMemory,
 } from '@/lib/tools';
 import { AngleField, Button, CountField, LengthField, Row, Segmented, SwitchRow, Text } from '../ui';
-import { AddToProjectButton } from './AddToProjectButton';
+import { AddToProjectButton, listProfileSetters } from './AddToProjectButton';
 import { MemberField } from './MemberField';
 import { SlopeField } from './SlopeField';
 import { ToolScreen } from './ToolScreen';
@@ -113,14 +113,8 @@ export function MitreScreen({ calculator }: MitreProps): ReactElement {
   return (
     <ToolScreen
       calculator={calculator}
-      modeField={
-        <Segmented
-          isLabelHidden
-          {...bindValue('mode')}
-          options={translateOptions(MITRE_MODES, (name) => `mitre.${name}`)}
-        />
-      }
-      mainAction={<AddToProjectButton pieces={report?.pieces} members={cutMembers} />}
+      mode={{ ...bindValue('mode'), options: translateOptions(MITRE_MODES, (name) => `mitre.${name}`) }}
+      mainAction={<AddToProjectButton pieces={report?.pieces} profileSetters={listProfileSetters(cutMembers)} />}
     >
       <ModeFields calculator={calculator} />
       <MemberField {...member}>

@@ -9,6 +9,10 @@ const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 function TableRow({ cells, isHeading }: { cells: string[]; isHeading?: boolean }): ReactElement {
   const styles = useStyles();
+  const { formatter } = useLocale();
+  const isDense = cells.length > MAX_LARGE_TEXT_COLUMN_COUNT;
+  // Inches with a fraction must fit on one line on a small phone.
+  const nameStyle = isDense && formatter.units === 'imperial' ? styles.narrowName : styles.name;
   return (
     <View accessible testID={isHeading ? undefined : 'result-row'} style={styles.row}>
       {cells.map((cell, index) => {
@@ -16,9 +20,9 @@ function TableRow({ cells, isHeading }: { cells: string[]; isHeading?: boolean }
         return (
           <Text
             key={index}
-            variant={isFigure && cells.length <= MAX_LARGE_TEXT_COLUMN_COUNT ? 'strong' : 'label'}
+            variant={isFigure && !isDense ? 'strong' : 'label'}
             color={isFigure ? 'text' : 'textMuted'}
-            style={index > 0 ? styles.figure : styles.name}
+            style={index > 0 ? styles.figure : nameStyle}
           >
             {cell}
           </Text>
@@ -59,6 +63,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  name: { flex: 1, minWidth: 60 },
-  figure: { flexBasis: 96, flexShrink: 1, textAlign: 'right' },
+  name: { flex: 1 },
+  narrowName: { flex: 0.55 },
+  figure: { flex: 1, textAlign: 'right' },
 }));

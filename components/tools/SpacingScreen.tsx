@@ -4,9 +4,9 @@ import { useLocale } from '@/contexts/SettingsContext';
 import type { Calculator } from '@/hooks/tools/useCalculator';
 import { useTranslatedOptions } from '@/hooks/tools/useTranslatedOptions';
 import { HEIGHT_MEASUREMENTS, MEASURING_LINES, OPENING_MEASUREMENTS } from '@/lib/calc';
-import { CURVE_ENTRIES, GAP_LIMITS, SPACING_KINDS, type SpacingValues } from '@/lib/tools';
+import { CURVE_ENTRIES, listGapLimits, SPACING_KINDS, type SpacingValues } from '@/lib/tools';
 import { AngleField, Button, Column, LengthField, Row, Segmented, SelectField, Text, useChoose } from '../ui';
-import { AddToProjectButton } from './AddToProjectButton';
+import { AddToProjectButton, listProfileSetters } from './AddToProjectButton';
 import { MemberField } from './MemberField';
 import { SlopeField } from './SlopeField';
 import { ToolScreen } from './ToolScreen';
@@ -83,11 +83,11 @@ function CurvedFields({ calculator }: SpacingProps): ReactElement {
 const FIELDS_BY_KIND = { straight: StraightFields, sloped: SlopedFields, curved: CurvedFields };
 
 function GapLimitHints({ onSelect }: { onSelect: (maxGapMm: number) => void }): ReactElement {
-  const { translate } = useLocale();
+  const { translate, formatter } = useLocale();
   const choose = useChoose();
   const title = translate('spacing.usualLimits');
   const openLimits = async (): Promise<void> => {
-    const options = GAP_LIMITS.map(({ region, rule, limit, maxGapMm }) => ({
+    const options = listGapLimits(formatter.units).map(({ region, rule, limit, maxGapMm }) => ({
       value: maxGapMm,
       label: translate(region),
       description: translate(rule, { limit }),
@@ -114,14 +114,8 @@ export function SpacingScreen({ calculator }: SpacingProps): ReactElement {
   return (
     <ToolScreen
       calculator={calculator}
-      modeField={
-        <Segmented
-          isLabelHidden
-          {...bindValue('kind')}
-          options={translateOptions(SPACING_KINDS, (kind) => `spacing.${kind}`)}
-        />
-      }
-      mainAction={<AddToProjectButton pieces={report?.pieces} members={[baluster]} />}
+      mode={{ ...bindValue('kind'), options: translateOptions(SPACING_KINDS, (kind) => `spacing.${kind}`) }}
+      mainAction={<AddToProjectButton pieces={report?.pieces} profileSetters={listProfileSetters([baluster])} />}
     >
       <KindFields calculator={calculator} />
       <MemberField {...baluster} profileLabel={translate('spacing.baluster')}>

@@ -10,27 +10,39 @@ import { BetaBanner } from '../calculation/BetaBanner';
 import { IssueList } from '../calculation/IssueList';
 import { ReportProblemButton } from '../calculation/ReportProblemButton';
 import { WorkingPanel } from '../calculation/WorkingPanel';
-import { Button, type Figure, IconButton, NO_VALUE, Readout, Screen, SplitView, useIsWide, useLeaveGuard } from '../ui';
+import {
+  Button,
+  type ChoiceProps,
+  type Figure,
+  IconButton,
+  NO_VALUE,
+  Readout,
+  Screen,
+  Segmented,
+  SplitView,
+  useIsWide,
+  useLeaveGuard,
+} from '../ui';
 import { ResultSections } from './ResultSections';
 import { SaveCalculationSheet } from './SaveCalculationSheet';
 import { ToolOverview } from './ToolOverview';
 
-type ToolScreenProps<Values> = {
+type ToolScreenProps<Values, Mode> = {
   calculator: Calculator<Values>;
   /** Chooses the kind of job, so it stands first. */
-  modeField?: ReactNode;
+  mode?: ChoiceProps<Mode>;
   /** Sharing the PDF sheet is the main action of a tool that has no other. */
   mainAction?: ReactNode;
   /** The fields of the form. */
   children: ReactNode;
 };
 
-export function ToolScreen<Values>({
+export function ToolScreen<Values, Mode>({
   calculator,
-  modeField,
+  mode,
   mainAction,
   children,
-}: ToolScreenProps<Values>): ReactElement {
+}: ToolScreenProps<Values, Mode>): ReactElement {
   const { tool, values, calculation, headline, report, saved } = calculator;
   const { translate } = useLocale();
   const isWide = useIsWide();
@@ -77,7 +89,7 @@ export function ToolScreen<Values>({
       <SplitView
         first={
           <>
-            {modeField}
+            {mode ? <Segmented isLabelHidden {...mode} /> : null}
             {isWide ? null : overview}
             {children}
           </>

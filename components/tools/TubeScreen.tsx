@@ -1,12 +1,13 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { Calculator } from '@/hooks/tools/useCalculator';
 import { useAction } from '@/hooks/useAction';
 import { type Fishmouth, TUBE_CONTACTS } from '@/lib/calc';
 import { printOrShare } from '@/lib/documents';
+import { UserError } from '@/lib/i18n';
 import type { Profile } from '@/lib/profiles';
 import type { OutgoingFile } from '@/lib/services';
 import {
@@ -19,33 +20,31 @@ import {
   TEMPLATE_PAGE_SIZES,
   type TubeValues,
 } from '@/lib/tools';
-import { ProfileField } from '../library/ProfileField';
 import { AngleField, Button, Chip, LengthField, Row, Segmented, SelectField } from '../ui';
+import { AddToProjectButton } from './AddToProjectButton';
+import { RestrictedProfileField } from './RestrictedProfileField';
 import { SIGNED_FIELD_WIDTH } from './SlopeField';
 import { ToolScreen } from './ToolScreen';
 
 type TubeProps = { calculator: Calculator<TubeValues, Fishmouth> };
-type RoundProfileFieldProps = TubeProps & {
-  tube: 'main' | 'branch';
-  /** Returns undefined for a profile of the wrong shape. */
-  createValues: (profile: Profile) => Partial<TubeValues> | undefined;
-};
 
-function RoundProfileField({ calculator, tube, createValues }: RoundProfileFieldProps): ReactElement {
+function BranchBlankFields({ calculator }: TubeProps): ReactElement {
+  const { values, report, bindNumber, changeValues } = calculator;
   const { translate } = useLocale();
-  const [isRejected, setIsRejected] = useState(false);
-  const applyProfile = (profile: Profile): void => {
-    const changes = createValues(profile);
-    setIsRejected(!changes);
-    if (changes) calculator.changeValues(changes);
+  const setBranchProfile = (profile: Profile): void => {
+    const changes = createBranchValues(profile);
+    if (!changes) throw new UserError('tube.notRound');
+    changeValues(changes);
   };
   return (
-    <ProfileField
-      label={translate(`tube.${tube}`)}
-      value={findTubeProfiles(calculator.values)[tube]}
-      error={isRejected ? translate('tube.notRound') : undefined}
-      onChange={applyProfile}
-    />
+    <>
+      <LengthField {...bindNumber('branchLengthMm')} hint={translate('tools.blankHint')} />
+      <AddToProjectButton
+        variant="secondary"
+        pieces={report?.pieces}
+        profileSetters={findTubeProfiles(values).branch ? [] : [setBranchProfile]}
+      />
+    </>
   );
 }
 
@@ -96,8 +95,10 @@ function TemplateButtons({ calculator }: TubeProps): ReactElement {
 }
 
 export function TubeScreen({ calculator }: TubeProps): ReactElement {
-  const { bindNumber, bindValue } = calculator;
+  const { values, bindNumber, bindValue, changeValues } = calculator;
   const { translate } = useLocale();
+  const { main, branch } = findTubeProfiles(values);
+  const profileProps = { wrongShapeError: translate('tube.notRound'), onChange: changeValues };
   const contactOptions = TUBE_CONTACTS.map((value) => ({
     value,
     label: translate(`tube.${value}`),
@@ -110,14 +111,25 @@ export function TubeScreen({ calculator }: TubeProps): ReactElement {
         <LengthField isSigned kind="size" {...bindNumber('offsetMm')} emptyValue={0} placeholder="0" />
       </Row>
       <PostAngleChip calculator={calculator} />
-      <RoundProfileField calculator={calculator} tube="branch" createValues={createBranchValues} />
+      <RestrictedProfileField
+        {...profileProps}
+        label={translate('tube.branch')}
+        value={branch}
+        createValues={createBranchValues}
+      />
       <Row>
         <LengthField kind="size" {...bindNumber('branchOdMm')} />
         <LengthField kind="size" {...bindNumber('wallMm')} />
       </Row>
-      <RoundProfileField calculator={calculator} tube="main" createValues={createMainValues} />
+      <RestrictedProfileField
+        {...profileProps}
+        label={translate('tube.main')}
+        value={main}
+        createValues={createMainValues}
+      />
       <LengthField kind="size" {...bindNumber('mainOdMm')} />
       <SelectField {...bindValue('contact')} options={contactOptions} />
+      <BranchBlankFields calculator={calculator} />
       <Row>
         <Segmented {...bindValue('pageSize')} options={TEMPLATE_PAGE_SIZES.map((value) => ({ value, label: value }))} />
         <LengthField kind="size" {...bindNumber('paperMm')} />

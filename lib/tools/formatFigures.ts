@@ -1,4 +1,4 @@
-import type { Formatter } from '../units';
+import { formatInchFraction, type Formatter, MM_PER_INCH } from '../units';
 import type { ResultTable } from './tool';
 
 export function formatAngle(angleDeg: number, formatter: Formatter): string {
@@ -29,6 +29,11 @@ export function formatFineDimension(lengthMm: number, formatter: Formatter): str
   if (formatter.units === 'metric') return decimalText;
   const inputText = formatter.formatLengthInput(lengthMm, 'size');
   return `${inputText.includes('/') ? inputText : decimalText}"`;
+}
+
+/** A mark that is scribed with a steel rule, for which 1/16 in is too coarse. */
+export function formatThirtySeconds(lengthMm: number): string {
+  return `${formatInchFraction(lengthMm / MM_PER_INCH, 32)}"`;
 }
 
 export function createTable(headings: string[], rows: string[][]): ResultTable {

@@ -1,10 +1,7 @@
 import { PAYWALL_TITLE, setDay } from './support/billing';
 import { readPdfPages, takeOutboxEntry } from './support/outbox';
 import { expect, test } from './support/test';
-
-async function openTool(app, title) {
-  await app.getByTestId('tool-card').getByText(title, { exact: true }).click();
-}
+import { openTool } from './support/tools';
 
 async function addToNewProject(app, name) {
   await app.fillFields({ 'Project name': name });
@@ -167,6 +164,18 @@ test('a flat blank opens in the plate editor with its sizes', async ({ app }) =>
   await app.press('Open in the plate editor');
   await expect(app.getField('Width')).toHaveValue('118.96');
   await expect(app.getField('Height')).toHaveValue('900');
+});
+
+test('a bent flat bar is added at its cut size, with a warning that an offcut would do', async ({ app }) => {
+  await app.open('/tools/bending');
+  await app.loadSampleWorkshop();
+  await app.press(/^Flat bar/);
+  await app.pickProfile('flat 40x8');
+  await app.fillFields({ 'Inside radius': '8' });
+  await app.press('Add to project');
+  // DIN 6935 at r = t has k = 0.65: 80 + 50 − (2 × 16 − π/2 × 10.6) is 114.65.
+  await expect(app.getByTestId('piece-row')).toHaveText(/40x8.*1 × 115 mm/);
+  await expect(app.getByTestId('offcut-warning')).toContainText('Rack B');
 });
 
 test('after the trial a tool still calculates, and sharing opens the paywall', async ({ app }) => {

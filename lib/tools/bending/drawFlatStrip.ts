@@ -2,7 +2,7 @@ import type { FlatBlank } from '../../calc';
 import { type Drawing, drawLabel, estimateTextWidthPx, offsetPoint } from '../../drawing';
 import { ORIGIN } from '../../geometry';
 import type { Formatter } from '../../units';
-import { formatAngle, formatFineDimension } from '../formatFigures';
+import { formatAngle, formatFineDimension, formatThirtySeconds } from '../formatFigures';
 import { createPoint, Sketch } from '../sketch';
 import type { DrawingContext } from '../tool';
 
@@ -14,6 +14,11 @@ const ORDINATE_TAIL_PX = 6;
 /** "↑ 90°" is up, and "↓ 90°" is down. */
 export function formatBend(angleDeg: number, formatter: Formatter): string {
   return `${angleDeg > 0 ? '↑' : '↓'} ${formatAngle(Math.abs(angleDeg), formatter)}`;
+}
+
+/** A rule in inches has no decimals. */
+export function formatBendLine(positionMm: number, formatter: Formatter): string {
+  return formatter.units === 'imperial' ? formatThirtySeconds(positionMm) : formatFineDimension(positionMm, formatter);
 }
 
 /** The blank from above, with each bend line as a running dimension. Only its length is to scale. */
@@ -28,7 +33,7 @@ export function drawFlatStrip({ flatMm, bends, bendLinesMm }: FlatBlank, context
   sketch.addPolygon(outline);
   sketch.addDimension(topLeft, topRight, 14, { isFine: true });
 
-  const ordinates = [0, ...bendLinesMm].map((xMm) => ({ xMm, text: formatFineDimension(xMm, formatter) }));
+  const ordinates = [0, ...bendLinesMm].map((xMm) => ({ xMm, text: formatBendLine(xMm, formatter) }));
   const isCrowded = ordinates.some(({ xMm, text }, index) => {
     const previous = ordinates[index - 1];
     return previous && (xMm - previous.xMm) * pxPerMm < estimateTextWidthPx(`${previous.text} ${text}`) / 2;

@@ -1,7 +1,9 @@
 import type { CompoundCut, CompoundJoint, CompoundSection, TwoMemberJoint } from '../../calc';
 import type { MessageKey } from '../../i18n';
+import { listBlankFigures } from '../blanks';
 import { formatAngle } from '../formatFigures';
 import type { ResultFigure, ResultSection, ToolLocale } from '../tool';
+import type { CompoundMember, CompoundMembers } from './compoundMembers';
 import { drawUnfoldedCut, UNFOLDED_CUT_HEIGHT_PX } from './drawUnfoldedCut';
 import { unfoldCut } from './unfoldCut';
 
@@ -31,22 +33,21 @@ function listSawFigures(cut: CompoundCut, { isRound }: CompoundSection, locale: 
 }
 
 function createMemberSection(
-  cut: CompoundCut,
+  { number, cut, longPointMm, blankLengthMm }: CompoundMember,
   section: CompoundSection,
-  memberNumber: 1 | 2,
   locale: ToolLocale,
 ): ResultSection {
   const { translate, formatter } = locale;
-  const unfolded = unfoldCut(cut, section, memberNumber);
+  const unfolded = unfoldCut(cut, section, number);
   const marks = unfolded.marks.slice(0, 4);
-  const centreMm = marks.reduce((sumMm, mark) => sumMm + mark.yMm, 0) / marks.length;
   return {
-    title: translate('tools.member', { number: memberNumber }),
+    title: translate('tools.member', { number }),
     drawing: { heightPx: UNFOLDED_CUT_HEIGHT_PX, draw: (context) => drawUnfoldedCut(unfolded, context) },
     figures: [
       ...listSawFigures(cut, section, locale),
       ...marks.map(({ name, yMm }) => ({ label: name, value: formatter.formatLength(yMm) })),
-      { label: 'compound.longPoint', value: formatter.formatLength(centreMm) },
+      { label: 'compound.longPoint', value: formatter.formatLength(longPointMm) },
+      ...listBlankFigures(blankLengthMm, formatter),
     ],
   };
 }
@@ -73,11 +74,12 @@ function createJointSection(
 export function listCompoundSections(
   section: CompoundSection,
   joint: CompoundJoint,
+  [member1, member2]: CompoundMembers,
   locale: ToolLocale,
 ): ResultSection[] {
   const notes = [section.isRound ? 'compound.roundNote' : 'compound.sawNote', 'compound.grinderNote'] as const;
   const note = notes.map((key) => locale.translate(key)).join('\n');
-  const first = { ...createMemberSection(joint.member1, section, 1, locale), note };
-  if (!joint.member2) return [{ ...first, title: locale.translate('mitre.cut') }];
-  return [first, createMemberSection(joint.member2, section, 2, locale), createJointSection(joint, section, locale)];
+  const first = { ...createMemberSection(member1, section, locale), note };
+  if (!joint.member2 || !member2) return [{ ...first, title: locale.translate('mitre.cut') }];
+  return [first, createMemberSection(member2, section, locale), createJointSection(joint, section, locale)];
 }

@@ -1,9 +1,17 @@
 import * as z from 'zod/mini';
-import { type CompoundCut, type CompoundJoint, mitreCompound, type MitreCompoundInput } from '../../calc';
+import {
+  type Calculation,
+  type CompoundCut,
+  type CompoundJoint,
+  mitreCompound,
+  type MitreCompoundInput,
+} from '../../calc';
+import { checkMemberLength, listBlankPieces } from '../blanks';
 import { getResult, renameIssueFields } from '../fields';
 import { formatAngle, formatAngleList } from '../formatFigures';
 import { addSlopeWorking } from '../slope';
-import type { Evaluation, Tool, ToolLocale } from '../tool';
+import type { Evaluation, Report, Tool, ToolLocale } from '../tool';
+import { listCompoundMembers } from './compoundMembers';
 import { listCompoundSections } from './compoundSections';
 import {
   type CompoundValues,
@@ -32,19 +40,41 @@ function listHeadline(
   ];
 }
 
+function calculateCompound(values: CompoundValues, input: MitreCompoundInput): Calculation<CompoundJoint> {
+  const calculation = renameIssueFields(mitreCompound(input), mapCompoundFields(input));
+  if (!calculation.ok) return calculation;
+  for (const { number, longPointMm } of listCompoundMembers(values, input, calculation.result)) {
+    const field = `length${number}Mm` as const;
+    const failure = checkMemberLength(field, values[field], longPointMm);
+    if (failure) return failure;
+  }
+  return calculation;
+}
+
+function createCompoundReport(
+  values: CompoundValues,
+  input: MitreCompoundInput,
+  joint: CompoundJoint,
+  locale: ToolLocale,
+): Report {
+  const profile = findCompoundProfile(values);
+  const members = listCompoundMembers(values, input, joint);
+  return {
+    drawOverview: (context) => drawCompoundJoint(input, context),
+    sections: listCompoundSections(input, joint, members, locale),
+    profiles: profile ? [profile] : [],
+    pieces: members.flatMap(({ blankLengthMm }) => listBlankPieces(profile, blankLengthMm)),
+  };
+}
+
 function evaluateCompound(values: CompoundValues, locale: ToolLocale): Evaluation<CompoundJoint> {
   const input = toCompoundInput(values);
-  const calculation = renameIssueFields(mitreCompound(input), mapCompoundFields(input));
+  const calculation = calculateCompound(values, input);
   const joint = getResult(calculation);
-  const profile = findCompoundProfile(values);
   return {
     calculation: addSlopeWorking(calculation, { s1: values.slope1, s2: values.slope2 }),
     headline: listHeadline(input, joint, locale),
-    report: joint && {
-      drawOverview: (context) => drawCompoundJoint(input, context),
-      sections: listCompoundSections(input, joint, locale),
-      profiles: profile ? [profile] : [],
-    },
+    report: joint && createCompoundReport(values, input, joint, locale),
   };
 }
 
@@ -63,6 +93,8 @@ export const COMPOUND_TOOL: Tool<CompoundValues, CompoundJoint> = {
     widthMm: 'library.width',
     heightMm: 'library.height',
     diameterMm: 'library.diameter',
+    length1Mm: 'compound.length1',
+    length2Mm: 'compound.length2',
   },
   createDefaults: createCompoundDefaults,
   evaluate: evaluateCompound,

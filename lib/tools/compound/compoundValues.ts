@@ -23,6 +23,9 @@ export const compoundValuesSchema = z.object({
   widthMm: storedNumberSchema,
   heightMm: storedNumberSchema,
   diameterMm: storedNumberSchema,
+  /** Along the centre lines, from the joint. Optional: only the cut list needs them. */
+  length1Mm: storedNumberSchema,
+  length2Mm: storedNumberSchema,
 });
 
 export type CompoundValues = z.infer<typeof compoundValuesSchema>;
@@ -57,6 +60,8 @@ export function createCompoundDefaults({ units, sizing }: ToolSettings): Compoun
     turnDeg: 90,
     skewDeg: 30,
     turnSide: 'left',
+    length1Mm: Number.NaN,
+    length2Mm: Number.NaN,
     ...createCompoundSection(getProfile(sizing === 'US' ? 'us-hss1-1_2x1-1_2x1_8' : 'en-shs-40x40x3-cf')),
   };
 }

@@ -1,11 +1,10 @@
 import type { MessageKey } from '../../i18n';
-import { MM_PER_INCH } from '../../units';
+import { MM_PER_INCH, type UnitSystem } from '../../units';
 
 /** `limit` is in the rule's own unit. `maxGapMm` is just under it where a sphere of that size must not pass. */
 export type GapLimit = { region: MessageKey; rule: MessageKey; limit: string; maxGapMm: number };
 
-/** Hints, never a claim of compliance. docs/calculations.md gives the sources. */
-export const GAP_LIMITS: GapLimit[] = [
+const METRIC_LIMITS: GapLimit[] = [
   { region: 'spacing.netherlands', rule: 'spacing.formerLimit', limit: '100 mm', maxGapMm: 99 },
   { region: 'spacing.belgium', rule: 'spacing.gapLimit', limit: '110 mm', maxGapMm: 110 },
   { region: 'spacing.germany', rule: 'spacing.gapLimit', limit: '120 mm', maxGapMm: 120 },
@@ -13,6 +12,9 @@ export const GAP_LIMITS: GapLimit[] = [
   { region: 'spacing.france', rule: 'spacing.gapLimit', limit: '110 mm', maxGapMm: 110 },
   { region: 'spacing.spain', rule: 'spacing.sphereLimit', limit: '100 mm', maxGapMm: 99 },
   { region: 'spacing.england', rule: 'spacing.sphereLimit', limit: '100 mm', maxGapMm: 99 },
+];
+
+const IMPERIAL_LIMITS: GapLimit[] = [
   {
     region: 'spacing.unitedStates',
     rule: 'spacing.sphereLimit',
@@ -26,3 +28,8 @@ export const GAP_LIMITS: GapLimit[] = [
     maxGapMm: 4.3125 * MM_PER_INCH,
   },
 ];
+
+/** Those in `units` come first. They are hints, never a claim of compliance; docs/calculations.md gives the sources. */
+export function listGapLimits(units: UnitSystem): GapLimit[] {
+  return units === 'imperial' ? [...IMPERIAL_LIMITS, ...METRIC_LIMITS] : [...METRIC_LIMITS, ...IMPERIAL_LIMITS];
+}

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { type Fishmouth, fishmouth } from '../../calc';
-import { formatInchFraction, MM_PER_INCH } from '../../units';
+import { type Calculation, type Fishmouth, fishmouth } from '../../calc';
+import { checkMemberLength, listBlankFigures, listBlankPieces } from '../blanks';
 import { getResult } from '../fields';
-import { createTable, formatAngle, formatDimension } from '../formatFigures';
+import { createTable, formatAngle, formatDimension, formatThirtySeconds } from '../formatFigures';
 import type { Evaluation, Report, ResultSection, Tool, ToolLocale } from '../tool';
 import { drawTubeJoint } from './drawTubeJoint';
 import { drawUnwrappedTube, UNWRAPPED_TUBE_HEIGHT_PX } from './drawUnwrappedTube';
@@ -13,11 +13,8 @@ function createOrdinateSection(
   { stationsDeg, cutbackMm, wrapMm }: Fishmouth,
   { translate, formatter }: ToolLocale,
 ): ResultSection {
-  // On a small tube, 1/16 in is too coarse for the curve.
   const formatOrdinate = (lengthMm: number): string =>
-    formatter.units === 'imperial'
-      ? `${formatInchFraction(lengthMm / MM_PER_INCH, 32)}"`
-      : formatDimension(lengthMm, formatter);
+    formatter.units === 'imperial' ? formatThirtySeconds(lengthMm) : formatDimension(lengthMm, formatter);
   const rows = [...stationsDeg, 360].map((stationDeg, index) => [
     formatAngle(stationDeg, formatter),
     formatOrdinate((wrapMm * stationDeg) / 360),
@@ -33,6 +30,8 @@ function createOrdinateSection(
 function createTubeReport(values: TubeValues, cut: Fishmouth, locale: ToolLocale): Report {
   const { translate, formatter } = locale;
   const layout = layOutTemplate(cut, values.pageSize, formatter.units);
+  const profiles = findTubeProfiles(values);
+  const blankLengthMm = values.branchLengthMm - cut.longPointMm;
   const templateSection: ResultSection = {
     title: translate('tube.preview'),
     drawing: {
@@ -42,6 +41,7 @@ function createTubeReport(values: TubeValues, cut: Fishmouth, locale: ToolLocale
     figures: [
       { label: 'tube.contact', value: translate(`tube.${values.contact}`) },
       { label: 'tube.longPoint', value: formatter.formatLength(cut.longPointMm) },
+      ...listBlankFigures(blankLengthMm, formatter),
       { label: 'tube.pages', value: `${countTemplatePages(layout)} × ${values.pageSize}` },
     ],
     note: translate('tube.workPointNote'),
@@ -49,12 +49,20 @@ function createTubeReport(values: TubeValues, cut: Fishmouth, locale: ToolLocale
   return {
     drawOverview: (context) => drawTubeJoint(values, cut, context),
     sections: [templateSection, createOrdinateSection(cut, locale)],
-    profiles: Object.values(findTubeProfiles(values)).filter((profile) => profile !== undefined),
+    profiles: Object.values(profiles).filter((profile) => profile !== undefined),
+    pieces: listBlankPieces(profiles.branch, blankLengthMm),
   };
 }
 
-function evaluateTube(values: TubeValues, locale: ToolLocale): Evaluation<Fishmouth> {
+function calculateTube(values: TubeValues): Calculation<Fishmouth> {
   const calculation = fishmouth(values);
+  if (!calculation.ok) return calculation;
+  const { longPointMm, depthMm } = calculation.result;
+  return checkMemberLength('branchLengthMm', values.branchLengthMm, longPointMm + depthMm) ?? calculation;
+}
+
+function evaluateTube(values: TubeValues, locale: ToolLocale): Evaluation<Fishmouth> {
+  const calculation = calculateTube(values);
   const cut = getResult(calculation);
   return {
     calculation,
@@ -77,6 +85,7 @@ export const TUBE_TOOL: Tool<TubeValues, Fishmouth> = {
     wallMm: 'tube.wall',
     angleDeg: 'tools.angle',
     offsetMm: 'tube.offset',
+    branchLengthMm: 'tube.branchLength',
     contact: 'tube.contact',
     paperMm: 'tube.paper',
     stationCount: 'tube.stationCount',

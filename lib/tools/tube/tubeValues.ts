@@ -17,6 +17,8 @@ export const tubeValuesSchema = z.object({
   wallMm: storedNumberSchema,
   angleDeg: storedNumberSchema,
   offsetMm: storedNumberSchema,
+  /** From the work point to the free end. Optional: only the cut list needs it. */
+  branchLengthMm: storedNumberSchema,
   contact: z.enum(TUBE_CONTACTS),
   paperMm: storedNumberSchema,
   stationCount: z.number(),
@@ -63,6 +65,7 @@ export function createTubeDefaults({ units, sizing }: ToolSettings): TubeValues 
     ...branch,
     angleDeg: 60,
     offsetMm: 0,
+    branchLengthMm: Number.NaN,
     contact: 'square',
     paperMm: selectDefaultMm(units, DEFAULT_PAPER_MM, 0.004),
     stationCount: 16,

@@ -30,12 +30,16 @@ function listPolylines(page) {
   return polylines;
 }
 
+function measurePage(page) {
+  return { widthMm: page.getWidth() * MM_PER_POINT, heightMm: page.getHeight() * MM_PER_POINT };
+}
+
 /** The size of each page of a vector PDF and its polylines, in millimetres on paper. */
 export async function readPdfPolylines(bytes: Uint8Array) {
   const document = await PDFDocument.load(bytes);
-  return document.getPages().map((page) => ({
-    widthMm: page.getWidth() * MM_PER_POINT,
-    heightMm: page.getHeight() * MM_PER_POINT,
-    polylines: listPolylines(page),
-  }));
+  return document.getPages().map((page) => ({ ...measurePage(page), polylines: listPolylines(page) }));
+}
+
+export async function readPdfPageSize(bytes: Uint8Array) {
+  return measurePage((await PDFDocument.load(bytes)).getPage(0));
 }

@@ -41,6 +41,20 @@ export const bending = {
     es: 'Ala, medida exterior',
   },
   bendAngle: { en: 'Bend angle', nl: 'Buighoek', de: 'Biegewinkel', fr: 'Angle de pliage', es: 'Ángulo de plegado' },
+  flatBar: {
+    en: 'Flat bar (optional)',
+    nl: 'Platstaal (optioneel)',
+    de: 'Flachstahl (optional)',
+    fr: 'Fer plat (facultatif)',
+    es: 'Pletina (opcional)',
+  },
+  notFlatBar: {
+    en: 'Choose a flat bar, or type the thickness.',
+    nl: 'Kies platstaal of typ de dikte.',
+    de: 'Wählen Sie Flachstahl oder geben Sie die Dicke ein.',
+    fr: 'Choisissez un fer plat ou saisissez l’épaisseur.',
+    es: 'Elija una pletina o escriba el espesor.',
+  },
   insideRadius: {
     en: 'Inside radius',
     nl: 'Binnenradius',

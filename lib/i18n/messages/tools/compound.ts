@@ -63,6 +63,20 @@ export const compound = {
   },
   rectangular: { en: 'Rectangular', nl: 'Rechthoekig', de: 'Rechteckig', fr: 'Rectangulaire', es: 'Rectangular' },
   round: { en: 'Round', nl: 'Rond', de: 'Rund', fr: 'Ronde', es: 'Redonda' },
+  length1: {
+    en: 'Centre length 1',
+    nl: 'Hartlengte 1',
+    de: 'Achslänge 1',
+    fr: 'Longueur d’axe 1',
+    es: 'Longitud a ejes 1',
+  },
+  length2: {
+    en: 'Centre length 2',
+    nl: 'Hartlengte 2',
+    de: 'Achslänge 2',
+    fr: 'Longueur d’axe 2',
+    es: 'Longitud a ejes 2',
+  },
   swapSides: {
     en: 'Swap width and height',
     nl: 'Breedte en hoogte wisselen',

@@ -98,6 +98,27 @@ export const tools = {
     fr: 'Afficher la suite (encore {{remaining}})',
     es: 'Mostrar más (quedan {{remaining}})',
   },
+  blankLength: {
+    en: 'Length to the long point',
+    nl: 'Lengte tot de lange punt',
+    de: 'Länge bis zur langen Spitze',
+    fr: 'Longueur à la pointe longue',
+    es: 'Longitud hasta la punta larga',
+  },
+  blankHint: {
+    en: 'Optional. The cut list gets a square-ended piece that reaches the long point.',
+    nl: 'Optioneel. De zaaglijst krijgt een haaks gezaagd stuk tot de lange punt.',
+    de: 'Optional. Die Zuschnittliste erhält ein gerade gesägtes Teil bis zur langen Spitze.',
+    fr: 'Facultatif. La liste de débit reçoit une pièce à coupes droites, jusqu’à la pointe longue.',
+    es: 'Opcional. La lista de corte recibe una pieza con cortes rectos, hasta la punta larga.',
+  },
+  shorterThanCut: {
+    en: 'Too short for its cut. It must be longer than {{min}}.',
+    nl: 'Te kort voor de snede. Het moet langer zijn dan {{min}}.',
+    de: 'Zu kurz für den Schnitt. Es muss länger als {{min}} sein.',
+    fr: 'Trop court pour sa coupe. Il faut plus de {{min}}.',
+    es: 'Demasiado corto para su corte. Debe medir más de {{min}}.',
+  },
   addToProject: {
     en: 'Add to project',
     nl: 'Aan project toevoegen',

@@ -3,7 +3,7 @@ import type { Messages } from '../../languages';
 export const spacing = {
   title: { en: 'Spacing', nl: 'Verdeling', de: 'Stabteilung', fr: 'Répartition', es: 'Reparto' },
   description: {
-    en: 'Balusters at equal gaps, with a set-out list',
+    en: 'Balusters or pickets at equal gaps, with a set-out list',
     nl: 'Spijlen op gelijke afstand, met aftekenlijst',
     de: 'Füllstäbe in gleichem Abstand, mit Anreißliste',
     fr: 'Barreaux à vides égaux, avec liste de traçage',

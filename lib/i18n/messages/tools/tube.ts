@@ -3,7 +3,7 @@ import type { Messages } from '../../languages';
 export const tube = {
   title: { en: 'Tube on tube', nl: 'Buis op buis', de: 'Rohr an Rohr', fr: 'Tube sur tube', es: 'Tubo con tubo' },
   description: {
-    en: 'A full-size fishmouth template to print',
+    en: 'A full-size fishmouth (cope) template to print',
     nl: 'Sjabloon op ware grootte voor een zadelsnede',
     de: 'Schablone 1:1 für die Rohrausklinkung',
     fr: 'Gabarit de gueule de loup à l’échelle 1:1',
@@ -31,6 +31,13 @@ export const tube = {
     de: 'Wand Abzweig',
     fr: 'Paroi du piquage',
     es: 'Pared del injerto',
+  },
+  branchLength: {
+    en: 'Branch length, to the centre of the main tube',
+    nl: 'Lengte aftakking, tot hart hoofdbuis',
+    de: 'Abzweiglänge bis Mitte Hauptrohr',
+    fr: 'Longueur du piquage, jusqu’à l’axe du tube principal',
+    es: 'Longitud del injerto, hasta el eje del tubo principal',
   },
   offset: { en: 'Offset', nl: 'Uit het hart', de: 'Versatz', fr: 'Déport', es: 'Descentrado' },
   postOnSlope: {
@@ -157,11 +164,11 @@ export const tube = {
     es: 'Radio de contacto en la pared',
   },
   workPointNote: {
-    en: 'The work point is where the two axes cross. Take that distance off the centre-line length to get the length to the long point.',
-    nl: 'Het systeempunt is waar de hartlijnen kruisen. Trek die afstand van de hartlengte af voor de lengte tot de lange punt.',
-    de: 'Im Systempunkt kreuzen sich die Achsen. Ziehen Sie diesen Abstand von der Achslänge ab, um die Länge bis zur Spitze zu erhalten.',
-    fr: 'Le point d’épure est le croisement des axes. Retirez cette distance de la longueur à l’axe pour obtenir la longueur à la pointe.',
-    es: 'El punto de trabajo es donde se cruzan los ejes. Reste esa distancia de la longitud a eje para obtener la longitud hasta la punta.',
+    en: 'The work point is where the two axes cross.',
+    nl: 'Het systeempunt is waar de hartlijnen kruisen.',
+    de: 'Im Systempunkt kreuzen sich die Achsen.',
+    fr: 'Le point d’épure est le croisement des axes.',
+    es: 'El punto de trabajo es donde se cruzan los ejes.',
   },
   ordinates: { en: 'Ordinates', nl: 'Ordinaten', de: 'Ordinaten', fr: 'Ordonnées', es: 'Ordenadas' },
   around: { en: 'Round the tube', nl: 'Rond de buis', de: 'Am Umfang', fr: 'Sur le tour', es: 'En el contorno' },
