@@ -60,19 +60,25 @@ export function usePlateActions(draft: PlateDraft, openedPlate: SavedPlate | nul
     gradeCode: draft.gradeCode,
     geometry: draft.geometry,
   });
-  const writePlate = async (details: PlateDetails, target: ProjectTarget | undefined): Promise<void> => {
+  const writePlate = async (details: PlateDetails, target: ProjectTarget | undefined): Promise<SavedPlate> => {
     const plate = await savePlate(store, toInput(details), { plateId, target });
     setSaved({ plate, draft });
     form.reset(details);
     onDone();
+    return plate;
   };
 
   // As in useSubmit, the paywall comes after validation.
   const save = useAction('free', (target: ProjectTarget | undefined) =>
     form.handleSubmit(async (details) => {
       await checkAccess();
-      await writePlate(details, target);
-      showToast({ message: translate('plates.saved', { name: details.name }) });
+      const { name, projectId } = await writePlate(details, target);
+      showToast({
+        message: translate('plates.saved', { name }),
+        action: projectId
+          ? { label: translate('plates.openProject'), onPress: () => router.navigate(`/project/${projectId}`) }
+          : undefined,
+      });
     })(),
   );
   const shareDxf = useSubmit(form, 'paid', async (details) => {

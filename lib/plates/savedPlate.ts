@@ -40,13 +40,17 @@ export function formatDimension(lengthMm: number, formatter: Formatter): string 
   return Number.isNaN(lengthMm) ? '?' : formatter.formatLengthInput(lengthMm, 'size');
 }
 
-/** Overall width, height and thickness: "300 × 200 × 10 mm". */
+/** Overall width, height and thickness: "300 × 200 × 10 mm", or "Ø250 × 12 mm" for a disc. */
 export function formatPlateSize(
   { measures, geometry }: Pick<SavedPlate, 'measures' | 'geometry'>,
   formatter: Formatter,
 ): string {
-  const sizes = [measures.widthMm, measures.heightMm, geometry.thicknessMm].map((sizeMm) =>
+  const [width, height, thickness] = [measures.widthMm, measures.heightMm, geometry.thicknessMm].map((sizeMm) =>
     formatDimension(sizeMm, formatter),
   );
-  return `${sizes.join(' × ')} ${formatter.getUnitSymbol('mm')}`;
+  const outlineSize =
+    geometry.outline.shape === 'disc'
+      ? `Ø${formatDimension(geometry.outline.diameterMm, formatter)}`
+      : `${width} × ${height}`;
+  return `${outlineSize} × ${thickness} ${formatter.getUnitSymbol('mm')}`;
 }

@@ -157,7 +157,7 @@ test('asking for a price opens the request for the plate', async ({ app, page })
   await app.press('Export DXF');
   await app.press('Save and ask for a price');
   await expect(page).toHaveURL(/\/plate\/[\w-]+\/request/);
-  await expect(app.getText(/250 × 250 × 12 mm/)).toBeVisible();
+  await expect(app.getText(/Ø250 × 12 mm/)).toBeVisible();
 });
 
 test('after the trial a plate can be edited, but its DXF opens the paywall', async ({ app }) => {

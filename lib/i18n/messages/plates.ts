@@ -247,6 +247,7 @@ export const plates = {
     fr: '« {{name}} » enregistrée',
     es: '«{{name}}» guardada',
   },
+  openProject: { en: 'Open project', nl: 'Naar project', de: 'Zum Projekt', fr: 'Voir le projet', es: 'Ver proyecto' },
   inProject: {
     en: 'Part of a project',
     nl: 'Deel van een project',
