@@ -10,6 +10,13 @@ import { IconButton, ListRow } from '../ui';
 
 type SupplierRowProps = { supplier: Supplier; mailSubject?: string; onPress?: () => void };
 
+const ZERO_WIDTH_SPACE = '\u200b';
+
+/** Lets a long `email` wrap before its @ or a dot, and not in mid-word. */
+function insertBreakOpportunities(email: string): string {
+  return email.replace(/[@.]/g, (separator) => ZERO_WIDTH_SPACE + separator);
+}
+
 export function SupplierRow({
   supplier: { name, email, phone },
   mailSubject = '',
@@ -21,7 +28,7 @@ export function SupplierRow({
     <ListRow
       testID="supplier-row"
       title={name}
-      subtitle={email}
+      subtitle={insertBreakOpportunities(email)}
       onPress={onPress}
       accessory={
         <>

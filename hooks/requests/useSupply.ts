@@ -1,12 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { loadPurchaseList, type PurchaseList } from '@/lib/cutting';
-import { type ComposerSource, listPurchaseLines, type RequestItems } from '@/lib/requests';
+import { type ComposerSource, listPurchaseLines, type RequestItems, type SupplyMode } from '@/lib/requests';
 import { useStoreQuery } from '../useStoreQuery';
 
-export const SUPPLY_MODES = ['cutPieces', 'wholeBars'] as const;
-
-type SupplyMode = (typeof SUPPLY_MODES)[number];
 export type Supply = {
   mode: SupplyMode;
   setMode: (mode: SupplyMode) => void;
@@ -16,8 +13,9 @@ export type Supply = {
 };
 
 /** The choice between the source's pieces and the whole bars of its project's saved plan. */
-export function useSupply({ projectId, lines, plates }: ComposerSource): Supply {
-  const [mode, setMode] = useState<SupplyMode>('cutPieces');
+export function useSupply({ projectId, lines, plates }: ComposerSource, defaultMode: SupplyMode): Supply {
+  const [chosenMode, setMode] = useState<SupplyMode>();
+  const mode = chosenMode ?? defaultMode;
   const plannedProjectId = mode === 'wholeBars' ? projectId : null;
   const purchaseList = useStoreQuery(['purchaseList', plannedProjectId], async (store) =>
     plannedProjectId === null ? null : loadPurchaseList(store, plannedProjectId),

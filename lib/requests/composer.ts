@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { loadSavedPlan } from '../cutting/planRepository';
 import { runTransaction, type Store } from '../db/store';
 import type { ProjectContents } from '../projects';
 import { loadFormMemory, saveFormMemory, type Settings } from '../settings';
@@ -10,6 +11,8 @@ import type { RequestInput, RequestKind, SupplierRequest } from './request';
 import { createRequest, updateDraft } from './requestRepository';
 import { DEFAULT_TERMS, DELIVERY_METHODS, getSupplierLocale, type RequestTerms, requestTermsSchema } from './terms';
 
+export const SUPPLY_MODES = ['cutPieces', 'wholeBars'] as const;
+
 /** Edit a draft, copy a request to another supplier, or turn a quote into an order. */
 export const followUpActionSchema = z.catch(z.enum(['edit', 'copy', 'order']), 'copy');
 export const composerValuesSchema = z.object({
@@ -17,6 +20,7 @@ export const composerValuesSchema = z.object({
   terms: requestTermsSchema,
 });
 
+export type SupplyMode = (typeof SUPPLY_MODES)[number];
 export type FollowUpAction = z.infer<typeof followUpActionSchema>;
 export type ComposerValues = z.infer<typeof composerValuesSchema>;
 
@@ -39,6 +43,7 @@ export type ComposerContext = {
   suppliers: Supplier[];
   company: Company;
   nextReference: string;
+  hasSavedPlan: boolean;
   lastChoices: z.infer<typeof lastChoicesSchema> | null;
 };
 
@@ -54,7 +59,10 @@ export function createFollowUpSource(request: SupplierRequest, action: FollowUpA
 }
 
 /** `suppliers` includes the supplier of the source's origin, even if it has been deleted since. */
-export async function loadComposerContext(store: Store, { kind, origin }: ComposerSource): Promise<ComposerContext> {
+export async function loadComposerContext(
+  store: Store,
+  { kind, projectId, origin }: ComposerSource,
+): Promise<ComposerContext> {
   const suppliers = await listSuppliers(store);
   const originSupplier = origin?.request.supplier;
   if (originSupplier && !suppliers.some(({ id }) => id === originSupplier.id)) suppliers.push(originSupplier);
@@ -62,6 +70,7 @@ export async function loadComposerContext(store: Store, { kind, origin }: Compos
     suppliers,
     company: await loadCompany(store),
     nextReference: await peekReference(store, kind),
+    hasSavedPlan: projectId !== null && (await loadSavedPlan(store, projectId)) !== null,
     lastChoices: await loadFormMemory(store, FORM_ID, lastChoicesSchema),
   };
 }
@@ -81,6 +90,16 @@ export function createComposerDefaults(
     supplierId: supplier?.id ?? '',
     terms: { ...DEFAULT_TERMS, ...locale, deliveryMethod, deliveryAddress: company.address, needsCertificate },
   };
+}
+
+/** A saved plan means that the user saws the pieces. A follow-up keeps the mode of its origin. */
+export function getDefaultSupplyMode(
+  { isProjectList, lines, origin }: ComposerSource,
+  { hasSavedPlan }: ComposerContext,
+): SupplyMode {
+  if (!isProjectList || !hasSavedPlan || lines.length === 0) return 'cutPieces';
+  if (!origin) return 'wholeBars';
+  return origin.request.lines.some(({ isWholeBar }) => isWholeBar) ? 'wholeBars' : 'cutPieces';
 }
 
 function findEditedDraft({ origin }: ComposerSource): SupplierRequest | undefined {

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLocale, useSettings } from '@/contexts/SettingsContext';
@@ -12,6 +12,7 @@ import {
   composerValuesSchema,
   createComposedInput,
   createComposerDefaults,
+  getDefaultSupplyMode,
   getPreviewReference,
   loadComposerContext,
   type RequestContent,
@@ -27,7 +28,7 @@ type ComposerProps = { source: ComposerSource; header?: ReactNode };
 function ComposerSteps({ source, header, context }: ComposerProps & { context: ComposerContext }): ReactElement {
   const settings = useSettings();
   const { getTimeMs } = useServices();
-  const supply = useSupply(source);
+  const supply = useSupply(source, getDefaultSupplyMode(source, context));
   const [previewContent, setPreviewContent] = useState<RequestContent | null>(null);
   const form = useForm<ComposerValues>({
     defaultValues: createComposerDefaults(source, context, settings),
@@ -36,6 +37,12 @@ function ComposerSteps({ source, header, context }: ComposerProps & { context: C
   const { remark, deliveryAddress } = form.formState.dirtyFields.terms ?? {};
   const hasTypedText = Boolean(remark || deliveryAddress);
   useLeaveGuard(hasTypedText && previewContent === null);
+
+  // The company details can be entered while this form is open.
+  const companyAddress = context.company.address;
+  useEffect(() => {
+    if (form.getValues('terms.deliveryAddress') === '') form.setValue('terms.deliveryAddress', companyAddress);
+  }, [form, companyAddress]);
 
   const openPreview = (supplier: Supplier, { terms }: ComposerValues): void => {
     if (!supply.items) return;
@@ -64,7 +71,7 @@ function ComposerSteps({ source, header, context }: ComposerProps & { context: C
 /** The one composer of quotes and orders: a form, then a preview that sends. */
 export function Composer({ source, header }: ComposerProps): ReactElement {
   const { translate } = useLocale();
-  const query = useStoreQuery(['composerContext', source.kind, source.origin?.request.id], (store) =>
+  const query = useStoreQuery(['composerContext', source.kind, source.projectId, source.origin?.request.id], (store) =>
     loadComposerContext(store, source),
   );
   return (

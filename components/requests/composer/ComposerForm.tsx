@@ -70,7 +70,7 @@ export function ComposerForm({ source, context, form, supply, header, onPreview 
       <Column gap="xs">
         <PickerField
           label={translate('suppliers.supplier')}
-          text={selectedSupplier?.name ?? NO_VALUE}
+          text={selectedSupplier?.name ?? translate('requests.chooseSupplier')}
           onPress={supplierPicker.open}
         />
         {selectedSupplier ? (

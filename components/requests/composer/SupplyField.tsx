@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
-import { type Supply, SUPPLY_MODES } from '@/hooks/requests/useSupply';
+import type { Supply } from '@/hooks/requests/useSupply';
 import type { PurchaseList } from '@/lib/cutting';
 import { formatProfileName, getProfile } from '@/lib/profiles';
 import type { LineInput } from '@/lib/projects';
-import { sumItems } from '@/lib/requests';
+import { sumItems, SUPPLY_MODES } from '@/lib/requests';
 import { Banner, Button, Column, QueryView, Segmented, Text } from '../../ui';
 
 /** The preview lists them all. */

@@ -1,10 +1,12 @@
 import { loadPurchaseList } from '@/lib/cutting';
-import { addLines } from '@/lib/projects';
+import { addLines, loadProjectContents } from '@/lib/projects';
 import {
   createComposedInput,
   createComposerDefaults,
   createFollowUpSource,
+  createProjectSource,
   DEFAULT_TERMS,
+  getDefaultSupplyMode,
   getPreviewReference,
   getSupplierLocale,
   listPurchaseLines,
@@ -88,6 +90,34 @@ test.each([
 ])('an order to $supplier.id carries the quote only if that supplier quoted', async ({ supplier, expected }) => {
   const source = createFollowUpSource(await createTestRequest(store, { price: PRICE }), 'order');
   expect(await composeRequest(source, supplier)).toMatchObject(expected);
+});
+
+describe('the default supply mode', () => {
+  let source;
+
+  async function loadDefaultSupplyMode(composerSource) {
+    return getDefaultSupplyMode(composerSource, await loadComposerContext(store, composerSource));
+  }
+
+  beforeEach(async () => {
+    const { id } = await createProjectWithLines(store, [{ lengthMm: 2500, quantity: 4 }]);
+    source = createProjectSource(await loadProjectContents(store, id), 'order');
+  });
+
+  test('is cutPieces without a saved plan', async () => {
+    expect(await loadDefaultSupplyMode(source)).toBe('cutPieces');
+  });
+
+  test('is wholeBars with a saved plan', async () => {
+    await planAndSave(store, source.projectId);
+    expect(await loadDefaultSupplyMode(source)).toBe('wholeBars');
+  });
+
+  test('stays cutPieces in the follow-up of a quote for cut pieces', async () => {
+    await planAndSave(store, source.projectId);
+    const origin = { action: 'order', request: await createTestRequest(store) };
+    expect(await loadDefaultSupplyMode({ ...source, origin })).toBe('cutPieces');
+  });
 });
 
 test('whole bars of a stale plan cover the added line, and a part longer than a bar is listed', async () => {
