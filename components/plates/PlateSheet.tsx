@@ -2,7 +2,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import Share from 'lucide-react-native/icons/share-2';
 import TagIcon from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { PlateActions } from '@/hooks/plates/usePlateActions';
 import { useProjectTarget } from '@/hooks/projects/useProjectTarget';
@@ -10,7 +9,7 @@ import type { Issue } from '@/lib/calc/calculation';
 import { PLATE_LIMITS } from '@/lib/plates';
 import { IssueList } from '../calculation/IssueList';
 import { ProjectTargetField } from '../projects/ProjectTargetField';
-import { Button, CountField, Row, Sheet, type SheetControl, SwitchRow, Text, TextField } from '../ui';
+import { Button, FormQuantityField, FormTextField, Row, Sheet, type SheetControl, SwitchRow, Text } from '../ui';
 
 export type PlateSheetKind = 'save' | 'export';
 type ActionProps = { actions: PlateActions };
@@ -19,31 +18,14 @@ function DetailFields({ actions: { form } }: ActionProps): ReactElement {
   const { translate } = useLocale();
   return (
     <Row>
-      <Controller
+      <FormTextField
         control={form.control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            {...field}
-            selectTextOnFocus
-            label={translate('plates.name')}
-            error={fieldState.invalid ? translate('field.nameLength', { max: PLATE_LIMITS.maxNameLength }) : undefined}
-          />
-        )}
+        selectTextOnFocus
+        label={translate('plates.name')}
+        invalidMessage={translate('field.nameLength', { max: PLATE_LIMITS.maxNameLength })}
       />
-      <Controller
-        control={form.control}
-        name="quantity"
-        render={({ field, fieldState }) => (
-          <CountField
-            {...field}
-            label={translate('common.quantity')}
-            error={
-              fieldState.invalid ? translate('field.wholeRange', { min: 1, max: PLATE_LIMITS.maxQuantity }) : undefined
-            }
-          />
-        )}
-      />
+      <FormQuantityField control={form.control} name="quantity" max={PLATE_LIMITS.maxQuantity} />
     </Row>
   );
 }

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
-import { GRADES, type Sizing } from '@/lib/profiles';
+import { type Grade, GRADES, type Sizing } from '@/lib/profiles';
 import { SelectField } from '../ui';
 
-type GradeFieldProps = { sizing: Sizing; value: string; onChange: (gradeCode: string) => void };
+type GradeFieldProps = { grades?: Grade[]; sizing: Sizing; value: string; onChange: (gradeCode: string) => void };
 
-/** Offers every grade, those of `sizing` first. */
-export function GradeField({ sizing, value, onChange }: GradeFieldProps): ReactElement {
+/** Offers `grades` and the current `value`, those of `sizing` first. */
+export function GradeField({ grades = GRADES, sizing, value, onChange }: GradeFieldProps): ReactElement {
   const { translate } = useLocale();
-  const grades = [
-    ...GRADES.filter((grade) => grade.sizing === sizing),
-    ...GRADES.filter((grade) => grade.sizing !== sizing),
+  const offeredGrades = GRADES.filter((grade) => grade.code === value || grades.includes(grade));
+  const sortedGrades = [
+    ...offeredGrades.filter((grade) => grade.sizing === sizing),
+    ...offeredGrades.filter((grade) => grade.sizing !== sizing),
   ];
-  const options = grades.map(({ code, material, aliases }) => ({
+  const options = sortedGrades.map(({ code, material, aliases }) => ({
     value: code,
     label: code,
     description: [translate(`material.${material}`), ...aliases.slice(0, 1)].join(' · '),

@@ -18,6 +18,11 @@ export type GradeReading = { gradeCode: string; isAssumed: boolean };
 
 export const GRADES = gradeTable as Grade[];
 
+/** These standards cover only hollow sections, rolled shapes or pipe. */
+const SECTION_ONLY_STANDARDS = ['EN 10219-1 / EN 10210-1', 'ASTM A992', 'ASTM A500', 'ASTM A53'];
+
+export const PLATE_GRADES = GRADES.filter(({ standard }) => !SECTION_ONLY_STANDARDS.includes(standard));
+
 const US_DEFAULT_GRADES: Partial<Record<Family, string>> = {
   W: 'A992',
   WT: 'A992',

@@ -11,6 +11,7 @@ import {
   TEMPLATE_IDS,
   type TemplateId,
 } from '@/lib/plates';
+import { PLATE_GRADES } from '@/lib/profiles';
 import { ReportProblemButton } from '../../calculation/ReportProblemButton';
 import { WorkingPanel } from '../../calculation/WorkingPanel';
 import { GradeField } from '../../projects/GradeField';
@@ -107,6 +108,7 @@ export function OverviewForm({ editor, children }: { editor: PlateEditor; childr
               setValue={(current, thicknessMm) => ({ ...current, thicknessMm })}
             />
             <GradeField
+              grades={PLATE_GRADES}
               sizing={sizing}
               value={gradeCode}
               onChange={(code) => editor.editDraft((draft) => ({ ...draft, gradeCode: code }))}

@@ -1,4 +1,4 @@
-import { getProfile, readGrade } from '@/lib/profiles';
+import { getProfile, PLATE_GRADES, readGrade } from '@/lib/profiles';
 
 test.each([
   ['s235 jr', 'en-ipe-200', 'S235JR', false],
@@ -14,4 +14,13 @@ test.each([
 
 test('a grade that is not in the catalogue is not guessed', () => {
   expect(readGrade('S460M', getProfile('en-ipe-200'))).toBeUndefined();
+});
+
+test.each([
+  ['S235JR', true],
+  ['A36', true],
+  ['S235JRH', false],
+  ['A500-C', false],
+])('%s is a plate grade: %s', (gradeCode, expected) => {
+  expect(PLATE_GRADES.some(({ code }) => code === gradeCode)).toBe(expected);
 });
