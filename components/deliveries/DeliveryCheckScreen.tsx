@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
-import { compareDelivery, type ComparisonRow } from '@/lib/scan/deliveries';
+import { useOrderComparison } from '@/hooks/deliveries/useOrders';
+import type { ComparisonRow } from '@/lib/scan/deliveries';
 import { OpenScansRow } from '../scan/OpenScansRow';
 import { Banner, Button, ListHeading, Row, Screen, SPACE, VirtualList } from '../ui';
 import { ComparisonReadout } from './ComparisonReadout';
@@ -43,16 +44,9 @@ function listDifferingRowsFirst(rows: ComparisonRow[]): ComparisonRow[] {
 
 /** The order against the sum of its deliveries. */
 export function DeliveryCheckScreen({ orderDeliveries }: OrderScreenProps): ReactElement {
-  const { order, items, deliveries } = orderDeliveries;
+  const { order, deliveries } = orderDeliveries;
   const { translate } = useLocale();
-  const comparison = useMemo(
-    () =>
-      compareDelivery(
-        items,
-        deliveries.flatMap(({ lines }) => lines),
-      ),
-    [items, deliveries],
-  );
+  const comparison = useOrderComparison(orderDeliveries);
   const mailDifferences = useMailDifferences(orderDeliveries, comparison);
   const hasDeliveries = deliveries.length > 0;
   const hasDifferences = hasDeliveries && comparison.differingRowCount > 0;

@@ -12,7 +12,7 @@ import type { ScanJob } from '@/lib/scan';
 import { createEmptyLine, type Delivery, type DeliveryLine } from '@/lib/scan/deliveries';
 import { DiscardScanButton } from '../scan/DiscardScanButton';
 import { PhotoSplit } from '../scan/PhotoSplit';
-import { Button, NO_VALUE, PickerField, Row, Screen, SPACE, useConfirm, useLeaveGuard, VirtualList } from '../ui';
+import { Button, PickerField, Row, Screen, SPACE, useConfirm, useLeaveGuard, VirtualList } from '../ui';
 import { ComparisonReadout } from './ComparisonReadout';
 import { DeliveryLineSheet } from './DeliveryLineSheet';
 import { DraftRow, IncompleteLineRow } from './DraftRows';
@@ -62,7 +62,7 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
       />
       <PickerField
         label={translate('deliveries.noteNumber')}
-        text={delivery.noteNumber || NO_VALUE}
+        text={delivery.noteNumber || translate('deliveries.noNoteNumber')}
         onPress={noteNumberSheet.open}
       />
     </View>
@@ -122,5 +122,5 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  controls: { gap: SPACE.lg, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -20,6 +20,7 @@ import {
   setRequestStatus,
   type SupplierRequest,
 } from '@/lib/requests';
+import { DeliveryStatusRow } from '../deliveries/DeliveryStatusRow';
 import { SupplierRow } from '../suppliers/SupplierRow';
 import { Button, Card, IconButton, ListRow, Row, Screen, SelectField } from '../ui';
 import { OutdatedListBanner } from './OutdatedListBanner';
@@ -116,6 +117,7 @@ export function RequestScreen({ request }: RequestProps): ReactElement {
             onPress={priceSheet.open}
           />
         )}
+        <DeliveryStatusRow requestId={id} />
       </Card>
       <SelectField
         label={translate('requests.status')}

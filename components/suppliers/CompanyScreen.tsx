@@ -38,7 +38,12 @@ function CompanyForm({ company }: { company: Company }): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormTextField control={control} name="address" {...contactOptions.address} />
+      <FormTextField
+        control={control}
+        name="address"
+        {...contactOptions.address}
+        hint={translate('company.addressHint')}
+      />
       <FormTextField control={control} name="phone" {...contactOptions.phone} autoComplete="tel" />
       <FormTextField control={control} name="email" {...contactOptions.email} autoComplete="email" />
       <FormTextField

@@ -1,6 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { findRequest, listRequests, type RequestSummary, type SupplierRequest } from '@/lib/requests';
-import { type Delivery, listDeliveries, listOrderItems, type OrderItem } from '@/lib/scan/deliveries';
+import {
+  compareDelivery,
+  type Comparison,
+  type Delivery,
+  listDeliveries,
+  listOrderItems,
+  type OrderItem,
+} from '@/lib/scan/deliveries';
 import { useStoreQuery } from '../useStoreQuery';
 
 export type OrderDeliveries = { order: SupplierRequest; items: OrderItem[]; deliveries: Delivery[] };
@@ -19,4 +27,12 @@ export function useOrderDeliveries(requestId: string): UseQueryResult<OrderDeliv
     if (order?.kind !== 'order') return null;
     return { order, items: listOrderItems(order), deliveries: await listDeliveries(store, requestId) };
   });
+}
+
+/** The order against the sum of its saved deliveries. */
+export function useOrderComparison({ items, deliveries }: OrderDeliveries): Comparison {
+  return useMemo(() => {
+    const deliveredLines = deliveries.flatMap(({ lines }) => lines);
+    return compareDelivery(items, deliveredLines);
+  }, [items, deliveries]);
 }

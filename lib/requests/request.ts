@@ -46,3 +46,8 @@ export type SupplierRequest = RequestSummary & RequestItems & { terms: RequestTe
 
 /** All that a document needs. The preview has it before anything is stored. */
 export type RequestContent = RequestInput & Pick<SupplierRequest, 'reference' | 'issuedAtMs' | 'company'>;
+
+/** The request was made from one plate, so its `title` names that plate and not a project. */
+export function isSinglePlateRequest({ listChecksum = null, lines }: RequestInput): boolean {
+  return listChecksum === null && lines.length === 0;
+}

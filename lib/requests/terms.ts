@@ -53,3 +53,8 @@ export function getSupplierLocale(
 export function formatCalendarDate(isoDate: string, formatter: Formatter): string {
   return formatter.formatDate(new Date(`${isoDate}T12:00:00`).getTime());
 }
+
+/** US merchants supply a mill test report, and others a 3.1 certificate to EN 10204. */
+export function suppliesMillTestReport({ countryCode }: Pick<SupplierDetails, 'countryCode'>): boolean {
+  return countryCode === 'US';
+}

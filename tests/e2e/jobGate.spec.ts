@@ -81,7 +81,8 @@ test('job: a driveway gate, from a mitred frame to a short delivery and the reus
     await app.getByRole('switch', 'Deel van een project').check();
     await submitSheet(app, 'Opslaan');
     await app.press('Naar project');
-    // EN 10219-2: 9 m × 4.25 kg/m + 33.12 m × 1.05 kg/m. Plates: 2 × (150 × 80 − π × 10²) × 10 mm³ × 7850 kg/m³ = 1.83 kg.
+    // EN 10219-2: 9 m × 4.25 kg/m + 33.12 m × 1.05 kg/m.
+    // Plates: 2 × (150 × 80 − π × 10²) × 10 mm³ × 7850 kg/m³ = 1.83 kg.
     await expect(app.getText('74,9 kg')).toBeVisible();
   });
 
@@ -110,8 +111,8 @@ test('job: a driveway gate, from a mitred frame to a short delivery and the reus
     });
     const pdfText = await readPdfText(mail);
     // 12 m × 4.25 kg/m and 36 m × 1.05 kg/m.
-    expect(pdfText).toMatch(/Rechteckrohr 60x40x3 \D*S235JRH? 6000 mm 2 51(,0)? kg/);
-    expect(pdfText).toMatch(/Quadratrohr 20x20x2 \D*S235JRH? 6000 mm 6 37,8 kg/);
+    expect(pdfText).toContain('Rechteckrohr 60x40x3 kaltgefertigt, EN 10219-2 S235JRH 6000 mm 2 51,0 kg');
+    expect(pdfText).toContain('Quadratrohr 20x20x2 kaltgefertigt, EN 10219-2 S235JRH 6000 mm 6 37,8 kg');
     expect(readDxf(mail.files[1].bytes.toString())).toMatchObject({
       bounds: [0, 0, 150, 80],
       circles: [[115, 40, 20]],
@@ -125,7 +126,7 @@ test('job: a driveway gate, from a mitred frame to a short delivery and the reus
 
     const mail = await sendRequest(app);
     expect(mail.subject).toBe(`Demande de devis Q-${YEAR}-0002 – Inrijpoort`);
-    expect(await readPdfText(mail)).toMatch(/Tube carré 20x20x2 \D*S235JRH? 6000 mm 6 37,8 kg/);
+    expect(await readPdfText(mail)).toContain('Tube carré 20x20x2 formé à froid, EN 10219-2 S235JRH 6000 mm 6 37,8 kg');
     await enterQuotedPrice(app, '198');
     await expect(app.getByTestId('compared-quote')).toHaveText([
       /Aciers Exemple.*Laagste prijs/,
@@ -158,9 +159,11 @@ test('job: a driveway gate, from a mitred frame to a short delivery and the reus
 
     const mail = await takeOutboxEntry(app);
     expect(mail.recipient).toBe('devis@aciers.example');
-    expect(mail.body).toContain('Tube carré 20x20x2');
+    expect(mail.body).toContain('Tube carré 20x20x2 formé à froid – Il en manque 1');
     await expect(app.getByTestId('received-count')).toHaveText('9 / 10');
     await expect(app.getByTestId('comparison-row').filter({ hasText: '20x20x2' })).toContainText('1 te weinig');
+    await app.press('Terug');
+    await expect(app.getByTestId('delivery-status')).toContainText(/Verschillen.*9 \/ 10/);
   });
 
   await test.step('a second project is cut from the offcuts of the frame', async () => {

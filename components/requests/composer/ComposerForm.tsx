@@ -88,7 +88,7 @@ export function ComposerForm({ source, context, form, supply, header, onPreview 
       {source.isProjectList && source.projectId !== null && source.lines.length > 0 ? (
         <SupplyField projectId={source.projectId} supply={supply} />
       ) : null}
-      <OptionalTermsFields control={form.control} />
+      <OptionalTermsFields control={form.control} supplier={selectedSupplier} />
       <SupplierSheet sheet={supplierPicker.newSupplierSheet} />
     </Screen>
   );

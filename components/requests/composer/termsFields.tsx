@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useLocale } from '@/contexts/SettingsContext';
-import { type ComposerValues, DELIVERY_METHODS, MAX_REMARK_LENGTH } from '@/lib/requests';
-import { CONTACT_LIMITS } from '@/lib/suppliers';
+import { type ComposerValues, DELIVERY_METHODS, MAX_REMARK_LENGTH, suppliesMillTestReport } from '@/lib/requests';
+import { CONTACT_LIMITS, type Supplier } from '@/lib/suppliers';
 import { UNIT_SYSTEMS } from '@/lib/units';
 import { getContactFieldOptions } from '../../suppliers/contactFields';
 import { LanguageField } from '../../suppliers/LanguageField';
@@ -28,7 +28,7 @@ export function DocumentLocaleFields({ control }: TermsFieldsProps): ReactElemen
   );
 }
 
-export function OptionalTermsFields({ control }: TermsFieldsProps): ReactElement {
+export function OptionalTermsFields({ control, supplier }: TermsFieldsProps & { supplier?: Supplier }): ReactElement {
   const { translate } = useLocale();
   const deliveryMethod = useController({ control, name: 'terms.deliveryMethod' }).field;
   const requestedDate = useController({ control, name: 'terms.requestedDate' }).field;
@@ -52,7 +52,9 @@ export function OptionalTermsFields({ control }: TermsFieldsProps): ReactElement
       ) : null}
       <RequestedDateField value={requestedDate.value} onChange={requestedDate.onChange} />
       <SwitchRow
-        label={translate('requests.certificate')}
+        label={translate(
+          supplier && suppliesMillTestReport(supplier) ? 'requests.millTestReport' : 'requests.certificate',
+        )}
         value={needsCertificate.value}
         onChange={needsCertificate.onChange}
       />

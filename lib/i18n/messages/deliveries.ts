@@ -32,7 +32,7 @@ export const deliveries = {
   },
   scanNote: {
     en: 'Scan note',
-    nl: 'Pakbon scannen',
+    nl: 'Scan pakbon',
     de: 'Lieferschein scannen',
     fr: 'Scanner le bon',
     es: 'Escanear albarán',
@@ -98,6 +98,7 @@ export const deliveries = {
     es: 'Recibido: {{name}}',
   },
   tickAll: { en: 'Tick all', nl: 'Alles afvinken', de: 'Alle abhaken', fr: 'Tout pointer', es: 'Marcar todo' },
+  noNoteNumber: { en: 'No number', nl: 'Geen nummer', de: 'Keine Nummer', fr: 'Aucun numéro', es: 'Sin número' },
   noteNumber: {
     en: 'Delivery note number (optional)',
     nl: 'Pakbonnummer (optioneel)',
@@ -217,7 +218,7 @@ export const deliveryDifference = {
     en: '{{pieceCount}} short',
     nl: '{{pieceCount}} te weinig',
     de: '{{pieceCount}} zu wenig',
-    fr: '{{pieceCount}} en moins',
+    fr: 'Il en manque {{pieceCount}}',
     es: '{{pieceCount}} de menos',
   },
   over: {
@@ -269,7 +270,7 @@ export const deliveryReport = {
     en: 'What we received differs from our order {{reference}} as follows.',
     nl: 'Wat wij ontvingen wijkt als volgt af van onze bestelling {{reference}}.',
     de: 'Die erhaltene Ware weicht wie folgt von unserer Bestellung {{reference}} ab.',
-    fr: 'La marchandise reçue diffère de notre commande {{reference}} comme suit.',
+    fr: 'À la réception de notre commande {{reference}}, nous avons constaté les écarts suivants.',
     es: 'El material recibido difiere de nuestro pedido {{reference}} en lo siguiente.',
   },
   article: { en: 'Item', nl: 'Artikel', de: 'Artikel', fr: 'Article', es: 'Artículo' },

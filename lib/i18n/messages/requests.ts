@@ -138,6 +138,13 @@ export const requests = {
     es: 'Mes anterior',
   },
   nextMonth: { en: 'Next month', nl: 'Volgende maand', de: 'Nächster Monat', fr: 'Mois suivant', es: 'Mes siguiente' },
+  millTestReport: {
+    en: 'Mill test report (MTR)',
+    nl: 'Fabriekscertificaat (MTR)',
+    de: 'Materialzeugnis (MTR)',
+    fr: 'Certificat matière (MTR)',
+    es: 'Certificado de material (MTR)',
+  },
   certificate: {
     en: '3.1 inspection certificate',
     nl: '3.1-certificaat',
@@ -299,8 +306,8 @@ export const requestDocument = {
     es: 'Solicitud de presupuesto',
   },
   order: { en: 'Purchase order', nl: 'Bestelling', de: 'Bestellung', fr: 'Bon de commande', es: 'Pedido' },
-  from: { en: 'From', nl: 'Van', de: 'Von', fr: 'De', es: 'De' },
-  to: { en: 'To', nl: 'Aan', de: 'An', fr: 'À', es: 'Para' },
+  from: { en: 'From', nl: 'Van', de: 'Von', fr: 'Expéditeur', es: 'De' },
+  to: { en: 'To', nl: 'Aan', de: 'An', fr: 'Destinataire', es: 'Para' },
   date: { en: 'Date', nl: 'Datum', de: 'Datum', fr: 'Date', es: 'Fecha' },
   reference: {
     en: 'Our reference',
@@ -374,7 +381,7 @@ export const requestDocument = {
     fr: 'Coupé à longueur',
     es: 'Cortado a medida',
   },
-  plates: { en: 'Plates', nl: 'Platen', de: 'Bleche', fr: 'Tôles', es: 'Chapas' },
+  plates: { en: 'Plates', nl: 'Platen', de: 'Blechzuschnitte', fr: 'Tôles découpées', es: 'Chapas' },
   plateName: { en: 'Name', nl: 'Naam', de: 'Bezeichnung', fr: 'Désignation', es: 'Denominación' },
   plateSize: {
     en: 'Width × height × thickness',
@@ -384,11 +391,11 @@ export const requestDocument = {
     es: 'Ancho × alto × espesor',
   },
   dxfNote: {
-    en: 'Please cut the plates from the attached DXF files (mm, scale 1:1).',
-    nl: 'Snijd de platen volgens de bijgevoegde DXF-bestanden (mm, schaal 1:1).',
-    de: 'Bitte schneiden Sie die Bleche nach den beigefügten DXF-Dateien (mm, Maßstab 1:1).',
-    fr: 'Merci de découper les tôles d’après les fichiers DXF joints (mm, échelle 1:1).',
-    es: 'Les rogamos corten las chapas según los archivos DXF adjuntos (mm, escala 1:1).',
+    en: 'The cutting files for the plates are attached (DXF, mm, scale 1:1).',
+    nl: 'De snijbestanden van de platen zijn bijgevoegd (DXF, mm, schaal 1:1).',
+    de: 'Die Schneiddaten der Blechzuschnitte liegen bei (DXF, mm, Maßstab 1:1).',
+    fr: 'Les fichiers de découpe des tôles sont joints (DXF, mm, échelle 1:1).',
+    es: 'Se adjuntan los archivos de corte de las chapas (DXF, mm, escala 1:1).',
   },
   endCutsNote: {
     en: 'Lengths run from long point to long point. Saw angles are measured from square (0°), across the height (h) or the width (b) of the section. Equal signs make a trapezoid, opposite signs parallel cuts.',

@@ -231,6 +231,13 @@ export const company = {
     es: 'Figuran en sus solicitudes y pedidos',
   },
   name: { en: 'Company name', nl: 'Bedrijfsnaam', de: 'Firmenname', fr: 'Raison sociale', es: 'Nombre de la empresa' },
+  addressHint: {
+    en: 'Add your country if you order abroad.',
+    nl: 'Zet je land erbij als je in het buitenland bestelt.',
+    de: 'Nennen Sie Ihr Land, wenn Sie im Ausland bestellen.',
+    fr: 'Indiquez votre pays si vous commandez à l’étranger.',
+    es: 'Indique su país si hace pedidos al extranjero.',
+  },
   vatId: { en: 'VAT number', nl: 'Btw-nummer', de: 'USt-IdNr.', fr: 'Numéro de TVA', es: 'NIF-IVA' },
   logo: { en: 'Logo', nl: 'Logo', de: 'Logo', fr: 'Logo', es: 'Logotipo' },
   chooseLogo: { en: 'Choose logo', nl: 'Logo kiezen', de: 'Logo wählen', fr: 'Choisir un logo', es: 'Elegir logotipo' },

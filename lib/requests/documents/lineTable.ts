@@ -28,7 +28,8 @@ function memoizeCell(
 export function createProfileCell(profileId: string, { translate }: DocumentLocale): TableCell {
   const profile = getProfile(profileId);
   const text = formatProfileName(profile, translate);
-  return profile.process ? { text, note: translate(`profileName.${profile.process}`) } : text;
+  if (!profile.process) return text;
+  return { text, note: [translate(`profileName.${profile.process}`), profile.standard].filter(Boolean).join(', ') };
 }
 
 /** A length that feet and inches would round also shows its millimetres. */

@@ -2,8 +2,8 @@ import type { DocumentModel, Fact, Party } from '../../documents';
 import type { MessageKey } from '../../i18n';
 import { createItemBlocks } from './itemBlocks';
 import { createDocumentLocale, type DocumentLocale } from './documentLocale';
-import type { RequestContent } from '../request';
-import { formatCalendarDate } from '../terms';
+import { isSinglePlateRequest, type RequestContent } from '../request';
+import { formatCalendarDate, suppliesMillTestReport } from '../terms';
 
 const CERTIFICATE_STANDARD = 'EN 10204';
 
@@ -29,22 +29,20 @@ export function listParties(
 }
 
 /** The project and the terms that the user filled in. */
-export function listRequestFacts(
-  { title, supplier, quoteReference, terms }: RequestContent,
-  { translate, formatter }: DocumentLocale,
-): Fact[] {
+export function listRequestFacts(request: RequestContent, { translate, formatter }: DocumentLocale): Fact[] {
+  const { title, supplier, quoteReference, terms } = request;
   const { deliveryMethod, deliveryAddress, requestedDate, needsCertificate, remark } = terms;
+  const certificateName = suppliesMillTestReport(supplier)
+    ? translate('requests.millTestReport')
+    : `${translate('requests.certificate')} (${CERTIFICATE_STANDARD})`;
   const entries: [MessageKey, string][] = [
-    ['projects.project', title],
+    ['projects.project', isSinglePlateRequest(request) ? '' : title],
     ['requestDocument.quoteReference', quoteReference ?? ''],
     ['requestDocument.customerNumber', supplier.customerNumber],
     ['requestDocument.deliveryAddress', deliveryMethod === 'delivery' ? deliveryAddress : ''],
     ['requestDocument.delivery', deliveryMethod === 'pickUp' ? translate('requestDocument.pickUp') : ''],
     ['requestDocument.requestedDate', requestedDate ? formatCalendarDate(requestedDate, formatter) : ''],
-    [
-      'requestDocument.certificate',
-      needsCertificate ? `${translate('requests.certificate')} (${CERTIFICATE_STANDARD})` : '',
-    ],
+    ['requestDocument.certificate', needsCertificate ? certificateName : ''],
     ['requestDocument.remark', remark],
   ];
   return entries.filter(([, value]) => value !== '').map(([key, value]) => ({ label: translate(key), value }));

@@ -1,5 +1,5 @@
 import type { Store } from '../../db';
-import { createDocumentPdf, sendMail } from '../../documents';
+import { createDocumentPdf, type Fact, sendMail } from '../../documents';
 import type { Translate } from '../../i18n';
 import type { DeviceServices, Mail, OutgoingFile } from '../../services';
 import { type Company, loadLogoDataUri } from '../../suppliers';
@@ -14,12 +14,19 @@ export function formatSignature({ name, address, phone }: Company, translate: Tr
   return [translate('requestMail.closing'), name, address, phone].filter(Boolean).join('\n');
 }
 
+/** A value of several lines, such as an address, becomes an indented block under its label. */
+function formatFactLine({ label, value }: Fact, translate: Translate): string {
+  const valueLines = value.split('\n');
+  const text = valueLines.length === 1 ? value : valueLines.map((line) => `\n  ${line}`).join('');
+  return translate('requestMail.fact', { label, value: text });
+}
+
 export function createRequestMessage(request: RequestContent): Omit<Mail, 'attachments'> {
   const { kind, reference, title, supplier, company } = request;
   const locale = createDocumentLocale(request.terms);
   const { translate } = locale;
   const factLines = [...listRequestFacts(request, locale), ...listTotalFacts(request, locale)].map((fact) =>
-    translate('requestMail.fact', fact),
+    formatFactLine(fact, translate),
   );
   return {
     recipient: supplier.email,

@@ -1,6 +1,6 @@
 import type { Store } from '../../db';
 import { createDocumentPdf, type DocumentModel, type Fact, sendMail, type TableBlock } from '../../documents';
-import type { SupplierRequest } from '../../requests';
+import { isSinglePlateRequest, type SupplierRequest } from '../../requests';
 import { createRequestDocument, formatSignature, listParties } from '../../requests/documents';
 import { createDocumentLocale, type DocumentLocale } from '../../requests/documents/documentLocale';
 import type { DeviceServices } from '../../services';
@@ -29,7 +29,7 @@ function formatRow(row: ComparisonRow, { translate, formatter }: DocumentLocale)
 
 function listFacts({ order, deliveries }: DifferenceReport, { translate, formatter }: DocumentLocale): Fact[] {
   const facts = [
-    { label: translate('projects.project'), value: order.title },
+    { label: translate('projects.project'), value: isSinglePlateRequest(order) ? '' : order.title },
     { label: translate('requestDocument.customerNumber'), value: order.supplier.customerNumber },
     ...deliveries.map(({ noteNumber, receivedAtMs }) => ({
       label: translate('deliveries.delivery'),

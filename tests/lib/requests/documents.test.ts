@@ -46,12 +46,12 @@ test('a row has mark, profile, grade, length, sketched end cuts, quantity and ma
   expect(table.rows).toEqual([['1', 'B1', 'IPE 200', 'S235JR', '6000 mm', endCutsCell, '3', '403.2 kg']]);
 });
 
-test('a hollow section states its process', () => {
+test('a hollow section states its process and standard', () => {
   const [table] = listBlocks(
     createDocument({}, { lines: [createLineInput({ profileId: 'en-shs-40x40x3-cf' })] }),
     'table',
   );
-  expect(table.rows[0]).toContainEqual({ text: 'SHS 40x40x3', note: 'cold-formed' });
+  expect(table.rows[0]).toContainEqual({ text: 'SHS 40x40x3', note: 'cold-formed, EN 10219-2' });
 });
 
 test.each([
@@ -79,6 +79,25 @@ test('the optional terms are printed', () => {
     { label: 'Certificate', value: '3.1 inspection certificate (EN 10204)' },
     { label: 'Remark', value: 'Call first' },
   ]);
+});
+
+test('a US supplier is asked for a mill test report', () => {
+  const supplier = { ...TEST_SUPPLIER, countryCode: 'US' };
+  const [{ facts }] = listBlocks(createDocument({ needsCertificate: true }, { supplier }), 'facts');
+  expect(facts).toContainEqual({ label: 'Certificate', value: 'Mill test report (MTR)' });
+});
+
+test('a request for a single plate names no project', async () => {
+  const plates = [await savePlate(await createTestStore(), TEST_PLATE_INPUT)];
+  const [{ facts }] = listBlocks(createDocument({}, { lines: [], plates, listChecksum: null }), 'facts');
+  expect(facts.map(({ label }) => label)).toEqual(['Our reference', 'Date']);
+});
+
+test('the mail indents a multi-line address under its label', () => {
+  const terms = { ...DEFAULT_TERMS, deliveryMethod: 'delivery', deliveryAddress: 'Quay 1\nHull' };
+  expect(createRequestMessage(createRequestContent({ terms })).body).toContain(
+    'Delivery address: \n  Quay 1\n  Hull\n',
+  );
 });
 
 test('a pick-up omits the delivery address', () => {
