@@ -122,5 +122,5 @@ export function DeliveryEditor(props: DeliveryEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.lg, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  controls: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -8,7 +8,7 @@ import { getProfile, GRADES } from '@/lib/profiles';
 import { LINE_LIMITS } from '@/lib/projects';
 import { type DeliveryLine, type DeliveryLineInput, getDeliveryLineSchema } from '@/lib/scan/deliveries';
 import { ProfileField } from '../library/ProfileField';
-import { Button, FormQuantityField, LengthField, Row, SelectField, Sheet, type SheetControl } from '../ui';
+import { Button, CountField, LengthField, Row, SelectField, Sheet, type SheetControl } from '../ui';
 
 function ProfileFields({ line, control }: { line: DeliveryLine; control: Control<DeliveryLineInput> }): ReactElement {
   const { translate, formatter } = useLocale();
@@ -74,6 +74,7 @@ export function DeliveryLineSheet({ line, draft, ...control }: DeliveryLineSheet
     draft.removeLines([line.id]);
     control.onClose();
   };
+  const quantityError = translate('field.wholeRange', { min: 1, max: LINE_LIMITS.maxQuantity });
 
   return (
     <Sheet
@@ -83,7 +84,18 @@ export function DeliveryLineSheet({ line, draft, ...control }: DeliveryLineSheet
       isDirty={form.formState.isDirty}
     >
       {line.plateIndex === null ? <ProfileFields line={line} control={form.control} /> : null}
-      <FormQuantityField control={form.control} name="quantity" max={LINE_LIMITS.maxQuantity} onSubmit={submit} />
+      <Controller
+        control={form.control}
+        name="quantity"
+        render={({ field, fieldState }) => (
+          <CountField
+            {...field}
+            label={translate('common.quantity')}
+            onSubmit={submit}
+            error={fieldState.error ? quantityError : undefined}
+          />
+        )}
+      />
       <Row>
         {isInDraft ? (
           <Button variant="danger" icon={Trash} label={translate('common.delete')} onPress={removeAndClose} />

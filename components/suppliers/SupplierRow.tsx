@@ -12,9 +12,9 @@ type SupplierRowProps = { supplier: Supplier; mailSubject?: string; onPress?: ()
 
 const ZERO_WIDTH_SPACE = '\u200b';
 
-/** Lets a long `email` wrap before its @ or a dot, and not in mid-word. */
-function insertBreakOpportunities(email: string): string {
-  return email.replace(/[@.]/g, (separator) => ZERO_WIDTH_SPACE + separator);
+/** Lets a long `email` wrap before its @, and not in mid-word. */
+function insertBreakOpportunity(email: string): string {
+  return email.replace('@', `${ZERO_WIDTH_SPACE}@`);
 }
 
 export function SupplierRow({
@@ -28,7 +28,7 @@ export function SupplierRow({
     <ListRow
       testID="supplier-row"
       title={name}
-      subtitle={insertBreakOpportunities(email)}
+      subtitle={insertBreakOpportunity(email)}
       onPress={onPress}
       accessory={
         <>

@@ -270,7 +270,7 @@ export const deliveryReport = {
     en: 'What we received differs from our order {{reference}} as follows.',
     nl: 'Wat wij ontvingen wijkt als volgt af van onze bestelling {{reference}}.',
     de: 'Die erhaltene Ware weicht wie folgt von unserer Bestellung {{reference}} ab.',
-    fr: 'À la réception de notre commande {{reference}}, nous avons constaté les écarts suivants.',
+    fr: 'À la livraison de notre commande {{reference}}, nous avons constaté les écarts suivants.',
     es: 'El material recibido difiere de nuestro pedido {{reference}} en lo siguiente.',
   },
   article: { en: 'Item', nl: 'Artikel', de: 'Artikel', fr: 'Article', es: 'Artículo' },
