@@ -17,7 +17,7 @@ import { SectionThumbnail } from '../library/ProfileRow';
 import { GradeField } from '../projects/GradeField';
 import { EndCutsSummary } from '../projects/LineRow';
 import { ProjectTargetField } from '../projects/ProjectTargetField';
-import { Button, Card, CountField, ListRow, Row, Sheet, type SheetControl, Text, TextField } from '../ui';
+import { Button, Card, CountField, FormTextField, ListRow, Row, Sheet, type SheetControl, Text } from '../ui';
 
 type ProfilePieces = { profile: Profile; pieces: Piece[]; gradeCode: string };
 type ProfilePiecesViewProps = ProfilePieces & {
@@ -125,16 +125,11 @@ export function AddPiecesSheet({ pieces, ...control }: SheetControl & { pieces: 
             />
           )}
         />
-        <Controller
+        <FormTextField
           control={form.control}
           name="mark"
-          render={({ field }) => (
-            <TextField
-              {...field}
-              label={translate('common.mark')}
-              error={errors.mark ? translate('field.tooLong', { max: LINE_LIMITS.maxMarkLength }) : undefined}
-            />
-          )}
+          label={translate('common.mark')}
+          invalidMessage={translate('field.tooLong', { max: LINE_LIMITS.maxMarkLength })}
         />
       </Row>
       <Button

@@ -1,13 +1,13 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useStore } from '@/contexts/StoreContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { Calculator } from '@/hooks/tools/useCalculator';
 import { useSubmit } from '@/hooks/useSubmit';
 import { calculationDetailsSchema, MAX_CALCULATION_NAME_LENGTH, saveCalculation } from '@/lib/tools';
-import { Button, Sheet, type SheetControl, TextField } from '../ui';
+import { Button, FormTextField, Sheet, type SheetControl } from '../ui';
 
 export function SaveCalculationSheet<Values>({
   calculator,
@@ -21,7 +21,7 @@ export function SaveCalculationSheet<Values>({
     defaultValues: { name: saved?.name ?? '' },
     resolver: standardSchemaResolver(calculationDetailsSchema),
   });
-  const { errors, isDirty } = form.formState;
+  const { isDirty } = form.formState;
   const submit = useSubmit(form, 'paid', async ({ name }) => {
     setSaved(await saveCalculation(store, tool, { name, values }, saved));
     control.onClose();
@@ -30,19 +30,14 @@ export function SaveCalculationSheet<Values>({
 
   return (
     <Sheet {...control} title={translate('savedCalculations.save')} isDirty={isDirty}>
-      <Controller
+      <FormTextField
         control={form.control}
         name="name"
-        render={({ field }) => (
-          <TextField
-            {...field}
-            label={translate('savedCalculations.name')}
-            autoFocus={!saved}
-            onSubmit={submit.run}
-            hint={saved ? translate('savedCalculations.renameHint') : undefined}
-            error={errors.name ? translate('field.nameLength', { max: MAX_CALCULATION_NAME_LENGTH }) : undefined}
-          />
-        )}
+        label={translate('savedCalculations.name')}
+        autoFocus={!saved}
+        onSubmit={submit.run}
+        hint={saved ? translate('savedCalculations.renameHint') : undefined}
+        invalidMessage={translate('field.nameLength', { max: MAX_CALCULATION_NAME_LENGTH })}
       />
       <Button variant="primary" label={translate('common.save')} isBusy={submit.isPending} onPress={submit.run} />
     </Sheet>
