@@ -23,7 +23,7 @@ const COMPACT_CANVAS_FRACTION = 0.4;
 const MIN_CANVAS_HEIGHT = 4 * TOUCH_TARGET + 1;
 const WIDE_FORM_WIDTH = 400;
 /** Keeps a field's key row above the keyboard too. */
-const KEYBOARD_CLEARANCE = 72;
+const KEYBOARD_CLEARANCE = 56;
 
 /** The canvas stays in view, above the form or beside it, and only the form scrolls. */
 export function EditorLayout({
@@ -58,6 +58,7 @@ export function EditorLayout({
             tabIndex={0}
             style={styles.fill}
             bottomOffset={KEYBOARD_CLEARANCE}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
           >
             {isWide || hasSelection ? null : readout}

@@ -22,6 +22,8 @@ export const systemPrinter: Printer = {
       width: toWholePoints(widthMm),
       height: toWholePoints(heightMm),
       margins,
+      // Without it, Android scales the document by the system font size.
+      textZoom: 100,
     });
     const file = new File(uri);
     const bytes = await file.bytes();

@@ -37,6 +37,11 @@ test.each([
   expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining(expected));
 });
 
+test('the text zoom is fixed at 100%', async () => {
+  await createPdf();
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test('a two-page table has two headers on iOS, and one that the engine repeats on Android', async () => {
   const rows = Array.from({ length: 40 }, (_, index) => [`P${index}`]);
   await createPdf({ blocks: [{ kind: 'table', columns: [{ heading: 'Mark' }], rows }] });
