@@ -22,10 +22,6 @@ export async function loadCurrentCounter({ db, getTimeMs }: Store, kind: Request
   return counter ?? { kind, year, nextNumber: 1 };
 }
 
-export function listNextReferences({ db }: Store): Promise<ReferenceCounter[]> {
-  return db.selectFrom('referenceCounter').selectAll().orderBy('year').orderBy('kind').execute();
-}
-
 /** Sets the counter to `counter.nextNumber` unless it is already higher. */
 export async function raiseReferenceCounter({ db }: Store, counter: ReferenceCounter): Promise<void> {
   await db

@@ -28,7 +28,7 @@ async function renderRoute(route) {
 }
 
 test.each([
-  ['/suppliers', 'verkauf@stahl.example'],
+  ['/suppliers', 'Stahlhandel Beispiel'],
   ['/guide', 'From public sources: check the details before you order.'],
   ['/company', 'VAT number'],
   ['/requests', 'Q-2027-0001 · 15 Mar 2027 · Gate'],
@@ -37,7 +37,7 @@ test.each([
   ['/project/[emptyProjectId]/request?kind=quote', 'This project is empty. Add a line or a plate first.'],
   ['/request/[requestId]', 'Send to another supplier'],
   ['/request/[requestId]/document', 'Request for quotation'],
-  ['/request/[requestId]/compose?action=copy', 'Choose a supplier'],
+  ['/request/[requestId]/compose?action=copy', 'To agree'],
   ['/plate/[plateId]/request', '18.8 kg'],
   ['/request/deleted', 'Not found'],
 ])('the route %s shows "%s"', async (route, text) => {

@@ -292,7 +292,7 @@ export const requestStatus = {
 } satisfies Messages;
 
 export const deliveryMethod = {
-  unspecified: { en: 'To agree', nl: 'In overleg', de: 'Offen', fr: 'À convenir', es: 'A convenir' },
+  unspecified: { en: 'To agree', nl: 'In overleg', de: 'Keine Angabe', fr: 'À convenir', es: 'A convenir' },
   delivery: { en: 'Deliver', nl: 'Bezorgen', de: 'Liefern', fr: 'Livraison', es: 'Entrega' },
   pickUp: { en: 'Pick up', nl: 'Afhalen', de: 'Abholen', fr: 'Enlèvement', es: 'Recogida' },
 } satisfies Messages;

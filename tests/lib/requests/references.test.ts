@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { deleteRequest, listNextReferences, peekReference, raiseReferenceCounter } from '@/lib/requests';
+import { deleteRequest, peekReference, raiseReferenceCounter } from '@/lib/requests';
 import { createTestStorage, createTestStore, expectAtomic } from '../../support/database';
 import { createTestRequest } from '../../support/requests';
 
@@ -60,7 +60,7 @@ test('a counter is never lowered', async () => {
   const store = await createTestStore();
   await raiseReferenceCounter(store, { kind: 'order', year: 2027, nextNumber: 8 });
   await raiseReferenceCounter(store, { kind: 'order', year: 2027, nextNumber: 3 });
-  expect(await listNextReferences(store)).toEqual([{ kind: 'order', year: 2027, nextNumber: 8 }]);
+  expect(await peekReference(store, 'order')).toBe('O-2027-0008');
 });
 
 test('no sequence of creations, deletions and clock changes repeats a reference', async () => {
