@@ -1,6 +1,7 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 /** Packages that ship only ES modules or untranspiled source. */
-const ESM_PACKAGES = 'three|kysely|lucide|@gorhom|@shopify|@hookform|react-error-boundary|@exodus|jose|@peculiar|asn1js';
+const ESM_PACKAGES =
+  'three|kysely|lucide|@gorhom|@shopify|@hookform|react-error-boundary|@exodus|jose|@peculiar|asn1js';
 
 function createNodeProject(directory) {
   return {
@@ -32,7 +33,12 @@ function createPhoneProject(platform) {
       pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
     ),
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/screens/setup.js'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro takes this source; in the CommonJS build that Jest would take, Babel finds no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
   };
 }
 

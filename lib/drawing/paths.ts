@@ -26,11 +26,6 @@ function formatEdges(edges: Edge[], { pxPerMm, toCanvas }: Viewport): string {
   return commands.join('');
 }
 
-/** An open chain of connected edges. */
-export function drawEdges(edges: Edge[], viewport: Viewport, style: PathStyle, emphasis?: Emphasis): PathShape {
-  return { kind: 'path', data: formatEdges(edges, viewport), style, emphasis };
-}
-
 export function drawRegion(
   region: Region,
   viewport: Viewport,

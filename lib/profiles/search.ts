@@ -13,6 +13,10 @@ export type ProfileReading =
   { status: 'found'; profile: Profile } | { status: 'ambiguous' | 'unknown'; candidates: Profile[] };
 
 const MAX_CANDIDATE_COUNT = 8;
+const MAX_SIZE_NUMBER_COUNT = 3;
+const MAX_LEADING_NUMBER_COUNT = 2;
+/** "6 m" or "L = 1500". Only after another number, since "HE 140 M" is a profile. */
+const LENGTH_PATTERN = /(\d.*[^\d.,])(?:\d{1,2}(?:[.,]\d+)? ?m\b|\bl ?=.*)/i;
 
 function listCompleteMatches(matches: Matches): Profile[] {
   return matches.exact.length > 0 ? [...new Set(matches.exact)] : matches.custom;
@@ -45,13 +49,27 @@ function listByRank(matches: Matches): Profile[] {
   return [...new Set(MATCH_RANKS.flatMap((rank) => matches[rank]))];
 }
 
+/** For a name among other numbers, such as a standard, a length or a quantity: the longest run that is a whole size. */
+function searchNumberRuns(query: NameQuery, families: Family[], defaultSizing: Sizing): Profile[] {
+  for (let count = Math.min(MAX_SIZE_NUMBER_COUNT, query.numbers.length - 1); count > 0; count--) {
+    for (let start = 0; start + count <= query.numbers.length && start <= MAX_LEADING_NUMBER_COUNT; start++) {
+      const run = { ...query, numbers: query.numbers.slice(start, start + count), allowsShortForm: false };
+      const [{ exact }] = matchSizings('', run, families, defaultSizing);
+      if (exact.length > 0) return [...new Set(exact)];
+    }
+  }
+  return [];
+}
+
 /** Finds profiles by name or dimension, best first. An empty query lists all that the filter allows. */
 export function searchProfiles(text: string, filter: ProfileFilter = {}): Profile[] {
-  // Merchants write the grade into the name: "Flachstahl S235 60x10".
-  const query = parseName(extractGradeText(text).remainder.trim() || text);
+  // Merchants write the grade and the length into the name: "Flachstahl S235 60x10 (6 m)".
+  const name = extractGradeText(text).remainder.replace(LENGTH_PATTERN, '$1');
+  const query = parseName(name.trim() || text);
   if (query.hasUnknownWord && !query.hasFamilyWord && query.numbers.length === 0) return [];
   const families = filter.family && query.families.includes(filter.family) ? [filter.family] : query.families;
   const [best, other] = matchSizings(text, query, families, filter.sizing ?? 'EN');
+  if (isEmpty(best) && query.hasFamilyWord) return searchNumberRuns(query, families, filter.sizing ?? 'EN');
   return filter.sizing ? listByRank(best) : [...listByRank(best), ...listByRank({ ...other, custom: [] })];
 }
 

@@ -24,7 +24,7 @@ import { createSectionRegion } from './outline';
 import type { Section } from './profile';
 import { listSectionDimensions, type SectionDimension } from './sectionDimensions';
 
-const MARGIN_PX = { left: 56, right: 92, top: 46, bottom: 20 };
+const MARGIN_PX = { left: 56, right: 98, top: 46, bottom: 20 };
 const DIMENSION_OFFSET_PX = 20;
 const AXIS_OVERHANG_PX = 8;
 const CALLOUT_GAP_PX = 28;

@@ -47,7 +47,7 @@ const REWRITES: [RegExp, string][] = [
 ];
 
 const SCHEDULE_PATTERN = /sch(?:ed(?:ule)?)?\W*(\d+)/;
-const GAUGE_PATTERN = /(\d+)\s*(?:ga|gauge|gage)\b/;
+const GAUGE_PATTERN = /(\d+)\s*(?:g|ga|gauge|gage)\b/;
 const TOKEN_PATTERN = /[a-z]+|["#]|(?:\d+[ -])?\d+\/\d+(?![\d/]|[.,]\d)|\.?\d+(?:[.,/]\d+)*/g;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 

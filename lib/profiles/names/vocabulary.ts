@@ -96,16 +96,17 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   },
   { families: SQUARES, metricWords: 'cuadradillo' },
   {
-    families: ['RHS', 'HSS', 'GAUGE', ...FLATS],
+    families: [...BOX_TUBES, ...FLATS],
     words: 'rectangular rectangle rect',
     metricWords: 'rechth rechthoek rechthoekig rechthoekige rechteck rectangulaire',
   },
   {
     families: [...ROUNDS, 'CHS', 'HSS_ROUND'],
     secondaryFamilies: ROUND_TUBES,
-    words: 'round rnd circular dia diam diameter od',
+    words: 'round rnd circular dia diam diameter',
     metricWords: 'rd rond ronde rund redondo diametre diametro durchmesser',
   },
+  { families: [...ROUNDS, 'CHS', 'HSS_ROUND'], secondaryFamilies: [...ROUND_TUBES, ...BOX_TUBES], words: 'od' },
   { families: ROUNDS, words: 'rod rb', metricWords: 'varilla' },
   {
     families: FLATS,
@@ -152,7 +153,7 @@ const VOCABULARY = buildVocabulary();
 
 /** Looks up a word, its plural, or a compound such as "rund|rohr". Returns undefined for an unknown word. */
 export function lookUpWord(word: string): Meaning[] | undefined {
-  const meaning = VOCABULARY.get(word) ?? VOCABULARY.get(word.replace(/(.{3})s$/, '$1'));
+  const meaning = VOCABULARY.get(word) ?? VOCABULARY.get(word.replace(/(.{3})[se]$/, '$1'));
   if (meaning) return [meaning];
   for (let index = word.length - MIN_COMPOUND_PART_LENGTH - 1; index >= MIN_COMPOUND_PART_LENGTH; index--) {
     const head = VOCABULARY.get(word.slice(0, index));

@@ -15,6 +15,16 @@ describe('searchProfiles', () => {
     expect(misses).toEqual([]);
   });
 
+  test.each([
+    ['Quadratrohr 60 x 60 x 3 (EN 10219-2)', 'SHS 60x60x3'],
+    ['Winkelprofil 80x80x8x6000', 'L 80x80x8'],
+    ['Cornière 40×40×4 (6 m)', 'L 40x40x4'],
+    ['3 x IPE 200', 'IPE 200'],
+    ['Rechteckrohr 40 x 40 x 2, L = 1500 mm', 'SHS 40x40x2'],
+  ])('the other numbers in "%s" do not hide %s', (text, designation) => {
+    expect(searchProfiles(text)[0]?.designation).toBe(designation);
+  });
+
   test('a clear name wins over the family chip', () => {
     expect(searchProfiles('HEB 300', { family: 'IPE' })[0].designation).toBe('HEB 300');
   });
