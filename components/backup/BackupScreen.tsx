@@ -7,7 +7,7 @@ import { type BackupActions, useBackupActions } from '@/hooks/backup/useBackupAc
 import { useLastBackup } from '@/hooks/backup/useLastBackup';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { listRestorePoints, MAX_BACKUP_MB } from '@/lib/backup';
-import { Banner, Button, Card, ListRow, NO_VALUE, QueryView, Readout, Screen, useConfirm } from '../ui';
+import { Banner, Button, Card, ListRow, NO_VALUE, ProgressBar, QueryView, Readout, Screen, useConfirm } from '../ui';
 import { NextReferences } from './NextReferences';
 import { RestorePointList } from './RestorePointList';
 import { useConfirmRestore } from './useConfirmRestore';
@@ -23,7 +23,12 @@ function BackupStatus({ progress, outcome }: Pick<BackupActions, 'progress' | 'o
   const { translate } = useLocale();
   if (progress) {
     const percent = Math.round(100 * progress.fraction);
-    return <Banner testID="backup-progress" message={translate(`backupProgress.${progress.stage}`, { percent })} />;
+    const message = translate(`backupProgress.${progress.stage}`, { percent });
+    return (
+      <Banner message={message}>
+        <ProgressBar label={message} fraction={progress.fraction} />
+      </Banner>
+    );
   }
   if (!outcome) return null;
   return (

@@ -16,7 +16,7 @@ import {
 import { getProfile } from '@/lib/profiles';
 import { ProfileField } from '../library/ProfileField';
 import { GradeField } from '../projects/GradeField';
-import { Button, CountField, Row, Sheet, type SheetControl, TextField } from '../ui';
+import { Button, FormQuantityField, FormTextField, Row, Sheet, type SheetControl } from '../ui';
 import { BoundedLengthField } from './BoundedLengthField';
 import { useDeleteOffcut } from './useDeleteOffcut';
 
@@ -58,34 +58,19 @@ export function OffcutSheet({
         maxMm={maxLengthMm}
       />
       <Row>
-        <Controller
-          control={control}
-          name="quantity"
-          render={({ field, fieldState }) => (
-            <CountField
-              {...field}
-              label={translate('common.quantity')}
-              error={fieldState.error ? translate('field.wholeRange', { min: 1, max: maxQuantity }) : undefined}
-            />
-          )}
-        />
+        <FormQuantityField control={control} name="quantity" max={maxQuantity} />
         <Controller
           control={control}
           name="gradeCode"
           render={({ field }) => <GradeField sizing={profile.sizing} value={field.value} onChange={field.onChange} />}
         />
       </Row>
-      <Controller
+      <FormTextField
         control={control}
         name="note"
-        render={({ field, fieldState }) => (
-          <TextField
-            {...field}
-            label={translate('offcuts.note')}
-            onSubmit={submit.run}
-            error={fieldState.error ? translate('field.tooLong', { max: maxNoteLength }) : undefined}
-          />
-        )}
+        label={translate('offcuts.note')}
+        invalidMessage={translate('field.tooLong', { max: maxNoteLength })}
+        onSubmit={submit.run}
       />
       <Row>
         {isStored ? (

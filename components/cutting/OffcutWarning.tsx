@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useOffcuts } from '@/hooks/cutting/useCuttingQueries';
-import { filterSuitableOffcuts, formatLengths } from '@/lib/cutting';
+import { filterSuitableOffcuts, formatLengths, preventLineBreaks } from '@/lib/cutting';
 import type { LineInput } from '@/lib/projects';
 import { Banner } from '../ui';
 
@@ -21,7 +21,7 @@ export function OffcutWarning({
   if (!line || suitableOffcuts.length === 0) return null;
   const descriptions = suitableOffcuts
     .slice(0, MAX_LISTED_OFFCUT_COUNT)
-    .map((offcut) => formatLengths(offcut, locale) + (offcut.note ? ` (${offcut.note})` : ''));
+    .map((offcut) => preventLineBreaks(formatLengths(offcut, locale)) + (offcut.note ? ` (${offcut.note})` : ''));
   const values = { length: locale.formatter.formatLength(line.lengthMm), offcuts: descriptions.join(', ') };
   return <Banner testID="offcut-warning" tone="warning" message={locale.translate('offcuts.warning', values)} />;
 }

@@ -7,7 +7,6 @@ import { useToast } from '@/contexts/ToastContext';
 import { type Planner, usePlanner } from '@/hooks/cutting/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import {
-  countPieces,
   PLAN_LIMITS,
   type PlanInputs,
   type PlanSettings,
@@ -21,7 +20,9 @@ import { Banner, Button, EmptyState, IconButton, LoadingState, Readout, Row, Scr
 import { PlanBody } from './PlanBody';
 import { PlanInputsQuery } from './PlanInputsQuery';
 import { PlanSettingsSheet } from './PlanSettingsSheet';
+import { RequestButtons } from './RequestButtons';
 import { SearchStatus } from './SearchStatus';
+import { UnplacedBanner } from './UnplacedBanner';
 import { usePlanMenu } from './usePlanMenu';
 
 type PlannerProps = { project: Project; inputs: PlanInputs };
@@ -87,7 +88,6 @@ function PlanView(props: PlanProps): ReactElement {
   const { isDraft } = planner;
   const { translate } = useLocale();
   const totals = useMemo(() => summarizePlan(plan.profiles), [plan]);
-  const unplacedCount = countPieces(plan.profiles.flatMap((profile) => profile.unplaced));
   const openMenu = usePlanMenu(project, inputs, plan);
   const settingsSheet = useSheet<ProfileAndGrade | undefined>();
   const [hasEditedSettings, setHasEditedSettings] = useState(false);
@@ -97,17 +97,17 @@ function PlanView(props: PlanProps): ReactElement {
     planner.planWith(settings);
   };
 
+  const isReadyToOrder = !isDraft && !inputs.isStale && totals.newBarCount > 0;
   const status = (
     <>
-      {unplacedCount > 0 ? (
-        <Banner tone="warning" message={translate('cutting.unplaced', { count: unplacedCount })} />
-      ) : null}
+      <UnplacedBanner plan={plan} onApply={applySettings} />
       {inputs.isStale && !isDraft ? (
         <Banner testID="plan-stale" tone="warning" message={translate('cutting.stale')} />
       ) : (
         <SearchStatus plan={plan} totals={totals} search={isDraft ? planner.search : undefined} />
       )}
       {isDraft && inputs.keptBars.length > 0 ? <Banner message={translate('cutting.keptExplanation')} /> : null}
+      {isReadyToOrder ? <RequestButtons projectId={project.id} /> : null}
     </>
   );
   return (

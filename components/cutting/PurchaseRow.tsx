@@ -37,6 +37,7 @@ export const PurchaseRow = memo(function PurchaseRow({
   return (
     <ListRow
       testID="purchase-row"
+      hasChevron
       leading={<SectionThumbnail profile={profile} />}
       title={formatProfileName(profile, translate)}
       subtitle={[profilePlan.gradeCode, ...listProfileQualifiers(profile, translate)].join(' · ')}

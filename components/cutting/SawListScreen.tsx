@@ -7,10 +7,9 @@ import { useLocale } from '@/contexts/SettingsContext';
 import { useSawList } from '@/hooks/cutting/useSawList';
 import { formatProfileAndGrade, getCutKey, listProfileWarnings, type SavedPlan, type SawRow } from '@/lib/cutting';
 import type { Project, ProjectContents } from '@/lib/projects';
-import { Banner, Button, EmptyState, Readout, Screen, VirtualList } from '../ui';
+import { Banner, Button, EmptyState, Readout, Screen, VirtualList, ProgressBar } from '../ui';
 import { PlanInputsQuery } from './PlanInputsQuery';
 import { WarningList } from './planRows';
-import { ProgressBar } from './ProgressBar';
 import { SawBarRow, SawCutRow } from './sawRows';
 
 function getRowKey(row: SawRow): string {

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { PlanSearch } from '@/hooks/cutting/usePlanSearch';
 import type { PlanTotals, ProjectPlan } from '@/lib/cutting';
-import { Banner, Button, SPACE, Text } from '../ui';
-import { ProgressBar } from './ProgressBar';
+import { Banner, Button, SPACE, Text, ProgressBar } from '../ui';
 
 const PROGRESS_INTERVAL_MS = 200;
 

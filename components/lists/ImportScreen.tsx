@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useStore } from '@/contexts/StoreContext';
 import { useListImport } from '@/hooks/lists/useListImport';
+import { addList } from '@/lib/lists/addList';
 import { suggestProjectName } from '@/lib/lists/importSheet';
-import { addLines, type ProjectContents } from '@/lib/projects';
+import type { ProjectContents } from '@/lib/projects';
 import { ListReviewScreen } from './ListReviewScreen';
 import { ListSourceScreen } from './ListSourceScreen';
 import { SourceOptions } from './SourceOptions';
@@ -33,7 +34,10 @@ export function ImportScreen({ contents }: { contents?: ProjectContents }): Reac
       }
       isSourceUnsaved={text.trim() !== ''}
       onChangeSource={listImport.clear}
-      saveLines={(target, lines) => addLines(store, target, lines)}
+      canAddPlates
+      saveLines={(target, lines, plateLines) =>
+        addList(store, target, { lines, plateLines }, translate('plates.plate'))
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { ListImport } from '@/hooks/lists/useListImport';
-import { Banner } from '../ui';
+import { Banner, ProgressBar } from '../ui';
 
 export function ImportStatus({
   listImport: { progress, errorMessage },
@@ -10,7 +10,11 @@ export function ImportStatus({
 }): ReactElement | null {
   const { translate } = useLocale();
   if (errorMessage) return <Banner tone="error" message={errorMessage} />;
-  return progress === null ? null : (
-    <Banner message={translate('lists.reading', { percent: Math.round(progress * 100) })} />
+  if (progress === null) return null;
+  const message = translate('lists.reading', { percent: Math.round(progress * 100) });
+  return (
+    <Banner message={message}>
+      <ProgressBar label={message} fraction={progress} />
+    </Banner>
   );
 }

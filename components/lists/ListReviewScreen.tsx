@@ -15,6 +15,7 @@ import type { RowReading, SourceRow } from '@/lib/lists';
 import { listSimilarIndexes, type ReviewSummary } from '@/lib/lists/review';
 import { type LineInput, type Project, PROJECT_LIMITS, type ProjectTarget } from '@/lib/projects';
 import { type LengthUnit, MM_PER_UNIT } from '@/lib/units';
+import { OffcutMatchBanner } from '../cutting/OffcutMatchBanner';
 import { ProjectTargetField } from '../projects/ProjectTargetField';
 import {
   Button,
@@ -24,11 +25,13 @@ import {
   type ScreenProps,
   Segmented,
   SPACE,
+  SwitchRow,
   useConfirmDiscard,
   useIsWide,
   useLeaveGuard,
 } from '../ui';
 import { CorrectionSheet } from './CorrectionSheet';
+import { ProfileTotalsCard } from './ProfileTotalsCard';
 import { ReviewList } from './ReviewList';
 
 export type ListReviewScreenProps = Pick<ScreenProps, 'title' | 'subtitle'> & {
@@ -47,8 +50,10 @@ export type ListReviewScreenProps = Pick<ScreenProps, 'title' | 'subtitle'> & {
   isSourceUnsaved?: boolean;
   /** Adds a button that returns to the source. It asks first if corrections would be lost. */
   onChangeSource?: () => void;
+  /** Without it, `plateLines` is always empty and plate rows stay flat bar. */
+  canAddPlates?: boolean;
   /** Stores the lines, all or nothing. It runs as a paid action. */
-  saveLines: (target: ProjectTarget, lines: LineInput[]) => Promise<Project>;
+  saveLines: (target: ProjectTarget, lines: LineInput[], plateLines: LineInput[]) => Promise<Project>;
 };
 
 type SelectedRow = { index: number; row: RowReading; similarRowCount: number };
@@ -63,7 +68,10 @@ function SummaryReadout({ summary }: { summary: ReviewSummary }): ReactElement {
       label={translate(summary.problemIndexes.length > 0 ? 'lists.weightSoFar' : 'projects.totalWeight')}
       value={formatter.formatQuantity(summary.massKg, 'kg')}
       details={[
-        { label: translate('lists.lineCount'), value: formatter.formatValue(summary.lines.length, 'count') },
+        {
+          label: translate('lists.lineCount'),
+          value: formatter.formatValue(summary.lines.length + summary.plateLines.length, 'count'),
+        },
         { label: translate('projects.pieceCount'), value: formatter.formatValue(summary.pieceCount, 'count') },
       ]}
     />
@@ -78,6 +86,7 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
     defaultProjectName = '',
     wrapContent,
     isSourceUnsaved = false,
+    canAddPlates = false,
     onChangeSource,
     saveLines,
   } = props;
@@ -86,8 +95,9 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
   const { showToast } = useToast();
   const isWide = useIsWide();
   const list = useRef<FlashListRef<number>>(null);
-  const review = useListReview(rows);
-  const { lines, problemIndexes } = review.summary;
+  const review = useListReview(rows, canAddPlates);
+  const { lines, plateLines, problemIndexes } = review.summary;
+  const lineCount = lines.length + plateLines.length;
   const [firstProblemIndex] = problemIndexes;
   const sheet = useSheet<SelectedRow>();
   const selected = sheet.subject;
@@ -107,20 +117,19 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
     if (await confirmReset()) onChangeSource?.();
   };
   const addAllLines = useAction('paid', async () => {
-    const project = await saveLines(targetState.target, lines);
+    const project = await saveLines(targetState.target, lines, plateLines);
     allowLeaving();
     router.dismissTo(`/project/${project.id}`);
-    showToast({ message: translate('lists.added', { count: lines.length, name: project.name }) });
+    showToast({ message: translate('lists.added', { count: lineCount, name: project.name }) });
   });
   const validateAndAdd = (): void => {
     if (targetState.validate()) void addAllLines.run();
     else list.current?.scrollToOffset({ offset: 0 });
   };
 
-  const sourceOptions = props.renderSourceOptions?.(confirmReset);
   const controls = (
     <>
-      {sourceOptions}
+      {props.renderSourceOptions?.(confirmReset)}
       {projectId ? null : <ProjectTargetField state={targetState} />}
       {review.hasBareLengths ? (
         <Segmented
@@ -130,9 +139,18 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
           onChange={review.setBareUnit}
         />
       ) : null}
+      {review.hasPlateRows ? (
+        <SwitchRow
+          label={translate('lists.separatePlates')}
+          hint={translate('lists.separatePlatesHint')}
+          value={review.separatesPlates}
+          onChange={review.setSeparatesPlates}
+        />
+      ) : null}
+      <OffcutMatchBanner lines={lines} projectId={targetState.target.projectId} />
     </>
   );
-  const hasSidePane = isWide && !wrapContent && (Boolean(sourceOptions) || !projectId || review.hasBareLengths);
+  const hasSidePane = isWide && !wrapContent;
   const content = (
     <View style={styles.panes}>
       {hasSidePane ? (
@@ -142,6 +160,7 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
           keyboardShouldPersistTaps="handled"
         >
           {controls}
+          <ProfileTotalsCard lines={lines} />
         </ScrollView>
       ) : null}
       <View style={styles.listPane}>
@@ -154,8 +173,8 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
       <Button
         variant="primary"
         icon={Plus}
-        label={translate('lists.add', { count: lines.length })}
-        isDisabled={lines.length === 0}
+        label={translate('lists.add', { count: lineCount })}
+        isDisabled={lineCount === 0}
         isBusy={addAllLines.isPending}
         onPress={validateAndAdd}
       />

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import type { ListReview } from '@/hooks/lists/useListReview';
+import { isPlateRow } from '@/lib/lists/plateRows';
 import { Banner, Button, Chips, type Option, SPACE, VirtualList, type VirtualListProps } from '../ui';
 import { ReviewRow } from './ReviewRow';
 
@@ -35,7 +36,14 @@ export function ReviewList({ review, header, onSelect, ref }: ReviewListProps): 
       getItemType={(index) => (rows[index]?.skipReason ? 'skipped' : 'line')}
       renderItem={({ item: index }) => {
         const row = rows[index];
-        return row ? <ReviewRow row={row} index={index} onSelect={onSelect} /> : null;
+        return row ? (
+          <ReviewRow
+            row={row}
+            index={index}
+            isPlate={review.separatesPlates ? isPlateRow(row) : false}
+            onSelect={onSelect}
+          />
+        ) : null;
       }}
       ListHeaderComponent={
         <View style={styles.margin}>

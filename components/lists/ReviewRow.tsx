@@ -34,11 +34,12 @@ function SourceText({ row }: { row: RowReading }): ReactElement {
   );
 }
 
-function LineContent({ row }: { row: RowReading }): ReactElement {
+function LineContent({ row, isPlate }: { row: RowReading; isPlate: boolean }): ReactElement {
   const locale = useLocale();
   const { translate, formatter } = locale;
   const styles = useStyles();
   const { profile, lengthMm, quantity, gradeCode, mark, endCuts, problems } = row;
+  const profileName = profile ? formatProfileName(profile, translate) : translate('lists.whichProfile');
   const details = [
     truncateSourceText(mark),
     row.isGradeAssumed ? translate('lists.assumedGrade', { grade: gradeCode ?? '' }) : gradeCode,
@@ -49,7 +50,7 @@ function LineContent({ row }: { row: RowReading }): ReactElement {
     <>
       <View style={styles.headline}>
         <Text variant="strong" style={styles.name}>
-          {profile ? formatProfileName(profile, translate) : translate('lists.whichProfile')}
+          {isPlate ? `${translate('plates.plate')} · ${row.fields.designation}` : profileName}
         </Text>
         <Text variant="strong">{`${quantity ?? NO_VALUE} × ${lengthMm ? formatter.formatLength(lengthMm) : NO_VALUE}`}</Text>
       </View>
@@ -74,10 +75,10 @@ function StatusSymbol({ row: { skipReason, problems, profile } }: { row: RowRead
   );
 }
 
-type ReviewRowProps = { row: RowReading; index: number; onSelect: (index: number) => void };
+type ReviewRowProps = { row: RowReading; index: number; isPlate: boolean; onSelect: (index: number) => void };
 
 /** What was read from a row, with its source text and the cause of each problem. */
-export const ReviewRow = memo(function ReviewRow({ row, index, onSelect }: ReviewRowProps): ReactElement {
+export const ReviewRow = memo(function ReviewRow({ row, index, isPlate, onSelect }: ReviewRowProps): ReactElement {
   const styles = useStyles();
   const { skipReason, problems } = row;
   return (
@@ -90,7 +91,7 @@ export const ReviewRow = memo(function ReviewRow({ row, index, onSelect }: Revie
         <StatusSymbol row={row} />
       </View>
       <View style={styles.content}>
-        {skipReason ? <SkippedContent row={row} reason={skipReason} /> : <LineContent row={row} />}
+        {skipReason ? <SkippedContent row={row} reason={skipReason} /> : <LineContent row={row} isPlate={isPlate} />}
       </View>
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
-import { yieldToEventLoop } from '@/lib/lists/yieldToEventLoop';
+import { yieldToEventLoop } from '@/lib/scheduling';
 import type { ProjectContents } from '@/lib/projects';
 import type { MenuItem } from '../ui';
 

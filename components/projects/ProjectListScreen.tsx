@@ -68,7 +68,9 @@ export function ProjectListScreen(): ReactElement {
                 icon={ClipboardList}
                 title={translate('projects.emptyTitle')}
                 message={translate('projects.emptyMessage')}
-              />
+              >
+                <Button label={translate('backup.restore')} onPress={() => router.navigate('/backup')} />
+              </EmptyState>
             }
           />
         )}

@@ -12,6 +12,7 @@ export * from './fields/unitFields';
 export * from './layout';
 export * from './ListRow';
 export * from './navigation';
+export * from './ProgressBar';
 export * from './Readout';
 export * from './Screen';
 export * from './Segmented';

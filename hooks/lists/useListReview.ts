@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useSettings } from '@/contexts/SettingsContext';
 import type { RowReading, SourceRow } from '@/lib/lists';
+import { isPlateRow } from '@/lib/lists/plateRows';
 import { readRow } from '@/lib/lists/readRow';
 import {
   applyCorrection,
@@ -22,20 +23,25 @@ export type ListReview = {
   hasBareLengths: boolean;
   bareUnit: LengthUnit;
   setBareUnit: (unit: LengthUnit) => void;
+  hasPlateRows: boolean;
+  /** Plate rows are added as plates, not as flat bar. */
+  separatesPlates: boolean;
+  setSeparatesPlates: (separatesPlates: boolean) => void;
   correctRow: (index: number, line: LineInput, appliesToSimilarRows: boolean) => void;
   excludeRows: (indexes: number[]) => void;
 };
 
-export function useListReview(sourceRows: SourceRow[]): ListReview {
+export function useListReview(sourceRows: SourceRow[], canAddPlates: boolean): ListReview {
   const { units } = useSettings();
   const [bareUnit, setBareUnit] = useState<LengthUnit>(units === 'imperial' ? 'in' : 'mm');
   const [corrections, setCorrections] = useState<Corrections>(new Map());
+  const [separatesPlates, setSeparatesPlates] = useState(canAddPlates);
   const readings = useMemo(() => sourceRows.map((row) => readRow(row, bareUnit)), [sourceRows, bareUnit]);
   const rows = useMemo(
     () => readings.map((row, index) => applyCorrection(row, corrections.get(index), bareUnit)),
     [readings, corrections, bareUnit],
   );
-  const summary = useMemo(() => summarizeReview(rows), [rows]);
+  const summary = useMemo(() => summarizeReview(rows, separatesPlates), [rows, separatesPlates]);
 
   return {
     rows,
@@ -44,6 +50,9 @@ export function useListReview(sourceRows: SourceRow[]): ListReview {
     hasBareLengths: readings.some(({ hasBareLength, skipReason }) => hasBareLength && !skipReason),
     bareUnit,
     setBareUnit,
+    hasPlateRows: canAddPlates && rows.some(isPlateRow),
+    separatesPlates,
+    setSeparatesPlates,
     correctRow: (index, line, appliesToSimilarRows) => {
       const row = readings[index];
       if (!row) return;

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../scheduling';
+
 export type BackupStage = 'packing' | 'reading' | 'checking' | 'testing' | 'restoring';
 export type BackupProgress = { stage: BackupStage; fraction: number };
 export type ProgressListener = (progress: BackupProgress) => void;
@@ -20,7 +22,7 @@ export function trackProgress(stage: BackupStage, totalAmount: number, onProgres
     doneAmount += amount;
     if (performance.now() < nextReportMs) return;
     onProgress?.({ stage, fraction: doneAmount / Math.max(1, totalAmount) });
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     nextReportMs = performance.now() + REPORT_INTERVAL_MS;
   };
 }

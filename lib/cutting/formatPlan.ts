@@ -28,6 +28,11 @@ export function formatPieces(pieces: Pieces, locale: PlanLocale): string {
   return mark + formatLengths(pieces, locale) + endCuts;
 }
 
+/** Keeps an item of a running list on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** "Bars 3–5" */
 export function formatBarNumbers({ bar, firstNumber }: NumberedBar, { translate }: PlanLocale): string {
   return bar.count === 1

@@ -1,6 +1,7 @@
 export * from './barDrawing';
 export * from './formatPlan';
 export type * from './job';
+export * from './longStock';
 export * from './offcuts';
 export * from './plan';
 export { DEFAULT_BUDGET_MS, planCuts } from './planCuts';

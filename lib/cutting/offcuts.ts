@@ -4,7 +4,7 @@ import { runTransaction, type Store } from '../db/store';
 import type { OffcutRow } from '../db/tables/cutting';
 import { TOLERANCE_MM } from '../geometry';
 import { UserError } from '../i18n/userError';
-import { lineInputSchema } from '../projects/line';
+import { type LineInput, lineInputSchema } from '../projects/line';
 import { groupByProfile } from '../projects/totals';
 import { getProfileKey, PLAN_LIMITS, type ProfileAndGrade } from './planSettings';
 
@@ -67,6 +67,16 @@ export function filterSuitableOffcuts(
       offcut.lengthMm + TOLERANCE_MM >= line.lengthMm &&
       (projectId === null || offcut.sourceProjectId !== projectId),
   );
+}
+
+/** How many of `lines` have a piece that could be cut from one of `offcuts`. */
+export function countLinesFittingOffcuts(offcuts: Offcut[], lines: LineInput[], projectId: string | null): number {
+  return groupByProfile(lines).flatMap(({ profile, grade, lines: profileLines }) => {
+    const anyLength = { profileId: profile.id, gradeCode: grade.code, lengthMm: 0 };
+    const profileOffcuts = filterSuitableOffcuts(offcuts, anyLength, projectId);
+    const longestMm = profileOffcuts.reduce((maxMm, offcut) => Math.max(maxMm, offcut.lengthMm), 0);
+    return profileLines.filter((line) => line.lengthMm <= longestMm + TOLERANCE_MM);
+  }).length;
 }
 
 /** Deletes the offcuts at quantity 0 that no plan refers to. */

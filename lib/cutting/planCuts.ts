@@ -1,6 +1,7 @@
 import { decodePacking, encodeJob } from './encoding';
 import { assertValidJob, type CutJob, type CutPlan } from './job';
-import { limitSteps, runInSlices, type SearchOptions } from './slices';
+import { runInSlices } from '../scheduling';
+import { limitSteps, type SearchOptions } from './searchBudget';
 import { measureCost, type Steps } from './solver/model';
 import { startSolver } from './solver/solver';
 

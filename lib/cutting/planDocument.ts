@@ -14,6 +14,7 @@ import {
   listProfileWarnings,
   listUnplacedWarnings,
   type PlanLocale,
+  preventLineBreaks,
 } from './formatPlan';
 import { listBars, type ProjectPlan } from './plan';
 import { numberBars, type NumberedBar } from './planRows';
@@ -78,7 +79,7 @@ function createBarCells(row: NumberedBar, locale: PlanLocale): TableCell[] {
     },
     {
       sketch: drawBar(bar, { widthPx: DRAWING_WIDTH_PX, fullWidthMm, formatter: locale.formatter }),
-      text: bar.pieces.map((pieces) => formatPieces(pieces, locale)).join(' · '),
+      text: bar.pieces.map((pieces) => preventLineBreaks(formatPieces(pieces, locale))).join(' · '),
       note: `${formatLeftover(bar, locale)} · ${formatBarWaste(bar, locale)}`,
     },
   ];

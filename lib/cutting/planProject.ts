@@ -7,7 +7,8 @@ import type { BarPieces, Pieces, PlanBar, ProfilePlan, ProjectPlan } from './pla
 import { startCutSearch } from './planCuts';
 import type { PlanInputs } from './planInputs';
 import { getProfileStock, PLAN_LIMITS, type PlanSettings, type ProfileAndGrade } from './planSettings';
-import { limitSteps, runInSlices, type SearchOptions } from './slices';
+import { runInSlices } from '../scheduling';
+import { limitSteps, type SearchOptions } from './searchBudget';
 import { interleaveSteps } from './solver/interleave';
 import type { Steps } from './solver/model';
 import { countPieces, sumNewStockMm } from './totals';

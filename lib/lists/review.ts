@@ -3,6 +3,7 @@ import type { LineInput } from '../projects';
 import { computeLineMassKg } from '../projects/totals';
 import type { LengthUnit } from '../units';
 import type { LineFields, RowReading } from './model';
+import { isPlateRow } from './plateRows';
 import { readRow, toLineInput } from './readRow';
 import { formatEndCutCell } from './values';
 
@@ -19,9 +20,10 @@ export type Correction = {
 /** By index in the list of rows. */
 export type Corrections = ReadonlyMap<number, Correction>;
 
-export type ReviewSummary = {
-  /** The rows that are ready to add. */
-  lines: LineInput[];
+/** The rows that are ready to add. `plateLines` are flats that are added as plates. */
+export type ReviewedList = { lines: LineInput[]; plateLines: LineInput[] };
+
+export type ReviewSummary = ReviewedList & {
   massKg: number;
   pieceCount: number;
   problemIndexes: number[];
@@ -102,15 +104,22 @@ export function mergeCorrections(current: Corrections, changes: Iterable<readonl
   return merged;
 }
 
-export function summarizeReview(rows: RowReading[]): ReviewSummary {
-  const summary: ReviewSummary = { lines: [], massKg: 0, pieceCount: 0, problemIndexes: [], skippedIndexes: [] };
+export function summarizeReview(rows: RowReading[], separatesPlates = false): ReviewSummary {
+  const summary: ReviewSummary = {
+    lines: [],
+    plateLines: [],
+    massKg: 0,
+    pieceCount: 0,
+    problemIndexes: [],
+    skippedIndexes: [],
+  };
   rows.forEach((row, index) => {
     const line = toLineInput(row);
     if (!line) {
       (row.skipReason ? summary.skippedIndexes : summary.problemIndexes).push(index);
       return;
     }
-    summary.lines.push(line);
+    (separatesPlates && isPlateRow(row) ? summary.plateLines : summary.lines).push(line);
     summary.massKg += computeLineMassKg(line);
     summary.pieceCount += line.quantity;
   });

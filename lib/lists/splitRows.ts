@@ -1,3 +1,4 @@
+import { runInSlices } from '../scheduling';
 import { isCompleteNote, isLineNote, isLineRow, isTotalRow } from './classifyRow';
 import { assertLineCount, LIST_LIMITS } from './limits';
 import { linkRows } from './linkRows';
@@ -15,7 +16,6 @@ import { splitNote } from './notes/splitNote';
 import { isNumberCell } from './tables/inferColumns';
 import { findSections, type Section } from './tables/sections';
 import { splitTableRow } from './tables/splitTableRow';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 export type SourceList = { rows: SourceRow[]; inference: ColumnInference | null };
 
@@ -75,17 +75,10 @@ export function splitRows(rows: string[][], options: ReadOptions = {}): SourceLi
 }
 
 /** As `splitRows`, but yields to the event loop between batches so that progress can be drawn. */
-export async function splitRowsInBatches(
+export function splitRowsInBatches(
   rows: string[][],
   options: ReadOptions,
   onProgress: (fraction: number) => void,
 ): Promise<SourceList> {
-  const batches = generateSourceList(rows, options);
-  let step = batches.next();
-  while (!step.done) {
-    onProgress(step.value);
-    await yieldToEventLoop();
-    step = batches.next();
-  }
-  return step.value;
+  return runInSlices(generateSourceList(rows, options), onProgress);
 }

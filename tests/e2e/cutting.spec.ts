@@ -1,3 +1,4 @@
+import { reviewListText } from './support/lists';
 import { readPdfPages, takeOutboxEntry } from './support/outbox';
 import { expect, test } from './support/test';
 
@@ -39,6 +40,15 @@ test('check 4: a saved plan stores its leftover, and a later project is told of 
   await expect(app.getByTestId('offcut-warning')).toContainText('1 × 994 mm');
   await app.fillFields({ Length: '995' });
   await expect(app.getByTestId('offcut-warning')).toBeHidden();
+});
+
+test('the review of an import counts the lines that fit an offcut', async ({ app }) => {
+  await openPlan(app, CHECK_4_LINES);
+  await app.press('Save plan');
+  await app.dismissToast('Plan saved');
+  await app.open('/import');
+  await reviewListText(app, '1x IPE 200 994\n1x IPE 200 995');
+  await expect(app.getByTestId('offcut-matches')).toContainText('1 line fits');
 });
 
 test('a ticked cut survives a changed cut list, a new plan and a restart', async ({ app, page }) => {

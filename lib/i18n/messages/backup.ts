@@ -3,11 +3,11 @@ import type { Messages } from '../languages';
 export const backup = {
   title: { en: 'Backup', nl: 'Back-up', de: 'Datensicherung', fr: 'Sauvegarde', es: 'Copia de seguridad' },
   last: {
-    en: 'Last backup',
-    nl: 'Laatste back-up',
-    de: 'Letzte Sicherung',
-    fr: 'Dernière sauvegarde',
-    es: 'Última copia',
+    en: 'Last backup made on this device',
+    nl: 'Laatste back-up van dit apparaat',
+    de: 'Letzte Sicherung von diesem Gerät',
+    fr: 'Dernière sauvegarde de cet appareil',
+    es: 'Última copia de este dispositivo',
   },
   lastOn: {
     en: 'Last backup: {{date}}',

@@ -63,7 +63,7 @@ export const cutting = {
   keepLeftover: {
     en: 'Keep {{length}}',
     nl: 'Bewaar {{length}}',
-    de: '{{length}} aufheben',
+    de: 'Reststück {{length}}',
     fr: 'Garder {{length}}',
     es: 'Guardar {{length}}',
   },
@@ -85,7 +85,7 @@ export const cutting = {
   },
   needsJoint: {
     en: 'Needs joint',
-    nl: 'Koppeling nodig',
+    nl: 'Stuiklas nodig',
     de: 'Stoß erforderlich',
     fr: 'Raboutage nécessaire',
     es: 'Requiere empalme',
@@ -114,16 +114,23 @@ export const cutting = {
   unplaced_one: {
     en: '{{count}} piece is on no bar. Add longer or more stock, or order it separately.',
     nl: '{{count}} stuk ligt op geen enkele staaf. Voeg langere of meer staven toe, of bestel het apart.',
-    de: '{{count}} Teil liegt auf keiner Stange. Ergänzen Sie längere oder mehr Stangen, oder bestellen Sie es gesondert.',
+    de: '{{count}} Teil passt auf keine Stange. Ergänzen Sie längere oder mehr Stangen, oder bestellen Sie es gesondert.',
     fr: '{{count}} pièce n’est sur aucune barre. Ajoutez des barres plus longues ou plus nombreuses, ou commandez-la à part.',
     es: '{{count}} pieza no está en ninguna barra. Añada más barras o más largas, o pídala aparte.',
   },
   unplaced_other: {
     en: '{{count}} pieces are on no bar. Add longer or more stock, or order them separately.',
     nl: '{{count}} stuks liggen op geen enkele staaf. Voeg langere of meer staven toe, of bestel ze apart.',
-    de: '{{count}} Teile liegen auf keiner Stange. Ergänzen Sie längere oder mehr Stangen, oder bestellen Sie sie gesondert.',
+    de: '{{count}} Teile passen auf keine Stange. Ergänzen Sie längere oder mehr Stangen, oder bestellen Sie sie gesondert.',
     fr: '{{count}} pièces ne sont sur aucune barre. Ajoutez des barres plus longues ou plus nombreuses, ou commandez-les à part.',
     es: '{{count}} piezas no están en ninguna barra. Añada más barras o más largas, o pídalas aparte.',
+  },
+  addLongStock: {
+    en: 'Add {{length}} bars',
+    nl: 'Staven van {{length}} toevoegen',
+    de: 'Lagerlänge {{length}} ergänzen',
+    fr: 'Ajouter des barres de {{length}}',
+    es: 'Añadir barras de {{length}}',
   },
   searching: {
     en: 'Searching for a better plan',
@@ -141,11 +148,11 @@ export const cutting = {
     es: 'Buscar más tiempo',
   },
   bestPossible: {
-    en: 'Best possible: no plan buys less steel.',
-    nl: 'Best mogelijk: geen plan koopt minder staal.',
-    de: 'Bestmöglich: Kein Plan braucht weniger Stahl.',
-    fr: 'Optimal : aucun plan n’achète moins d’acier.',
-    es: 'El mejor posible: ningún plan compra menos acero.',
+    en: 'Best possible: with these stock lengths, no plan buys less steel.',
+    nl: 'Best mogelijk: met deze handelslengtes koopt geen plan minder staal.',
+    de: 'Optimal: Mit diesen Lagerlängen braucht kein Plan weniger Stahl.',
+    fr: 'Optimal : avec ces longueurs de barre, aucun plan ne demande moins d’acier.',
+    es: 'Óptimo: con estas longitudes de barra, ningún plan compra menos acero.',
   },
   bestFound: {
     en: 'Best plan found so far.',
@@ -407,7 +414,7 @@ export const cuttingWorking = {
   reusable: {
     en: 'Leftovers to keep',
     nl: 'Resten om te bewaren',
-    de: 'Reste zum Aufheben',
+    de: 'Neue Reststücke',
     fr: 'Chutes à garder',
     es: 'Sobrantes para guardar',
   },
@@ -477,6 +484,20 @@ export const offcuts = {
     de: 'Ein gespeicherter Schnittplan legt seine Reste hier ab. Tragen Sie ein, was im Regal liegt; Pläne verwenden es zuerst.',
     fr: 'Un plan de débit enregistré range ses chutes ici. Ajoutez celles de votre râtelier : les plans les utilisent d’abord.',
     es: 'Al guardar un plan de corte, sus sobrantes quedan aquí. Añada lo que tenga en la estantería y los planes lo usarán primero.',
+  },
+  matchingLines_one: {
+    en: '{{count}} line fits an offcut that you have. The cutting plan uses offcuts first.',
+    nl: '{{count}} regel past op een reststuk dat je hebt. Het zaagplan gebruikt eerst reststukken.',
+    de: '{{count}} Zeile passt auf ein vorhandenes Reststück. Der Schnittplan verwendet Reststücke zuerst.',
+    fr: '{{count}} ligne tient dans une de vos chutes. Le plan de débit utilise d’abord les chutes.',
+    es: '{{count}} línea cabe en uno de sus retales. El plan de corte usa primero los retales.',
+  },
+  matchingLines_other: {
+    en: '{{count}} lines fit offcuts that you have. The cutting plan uses offcuts first.',
+    nl: '{{count}} regels passen op reststukken die je hebt. Het zaagplan gebruikt eerst reststukken.',
+    de: '{{count}} Zeilen passen auf vorhandene Reststücke. Der Schnittplan verwendet Reststücke zuerst.',
+    fr: '{{count}} lignes tiennent dans vos chutes. Le plan de débit utilise d’abord les chutes.',
+    es: '{{count}} líneas caben en sus retales. El plan de corte usa primero los retales.',
   },
   warning: {
     en: '{{length}} fits an offcut that you have: {{offcuts}}.',

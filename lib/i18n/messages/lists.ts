@@ -149,6 +149,20 @@ export const lists = {
     fr: 'Les longueurs sans unité sont en',
     es: 'Las longitudes sin unidad están en',
   },
+  separatePlates: {
+    en: 'Add plates as plates',
+    nl: 'Platen als plaat toevoegen',
+    de: 'Bleche als Zuschnitte anlegen',
+    fr: 'Ajouter les tôles comme pièces découpées',
+    es: 'Añadir las chapas como piezas cortadas',
+  },
+  separatePlatesHint: {
+    en: 'You can add their holes afterwards. When off, they are sawn from flat bar.',
+    nl: 'Gaten voeg je daarna toe. Staat dit uit, dan worden ze uit platstaal gezaagd.',
+    de: 'Bohrungen ergänzen Sie danach. Ausgeschaltet werden die Teile aus Flachstahl gesägt.',
+    fr: 'Vous ajouterez les trous ensuite. Sinon, elles sont sciées dans du plat.',
+    es: 'Podrá añadir los agujeros después. Si lo desactiva, se cortan de pletina.',
+  },
   weightSoFar: {
     en: 'Weight so far',
     nl: 'Gewicht tot nu toe',

@@ -33,10 +33,14 @@ function assertUnpackedLimits(bytes: Uint8Array): void {
   }
 }
 
+/** Excel shows this many digits. Those past it are rounding noise of a formula, as in 2.9999999999999996. */
+const EXCEL_SIGNIFICANT_DIGITS = 15;
+
 function formatCell(cell: CellObject | undefined): string {
   // The value of an error cell is a numeric code, which must not pass for a length.
   if (cell?.t === 'e') return '#ERROR';
-  return typeof cell?.v === 'number' ? formatNumberCell(cell.v) : String(cell?.v ?? '');
+  if (typeof cell?.v !== 'number') return String(cell?.v ?? '');
+  return formatNumberCell(Number(cell.v.toPrecision(EXCEL_SIGNIFICANT_DIGITS)));
 }
 
 function listRows(sheet: WorkSheet): string[][] {

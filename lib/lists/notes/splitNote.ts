@@ -3,6 +3,7 @@ import { normalizeTypography } from '../../units';
 import { LIST_LIMITS } from '../limits';
 import { EMPTY_FIELDS, type LineFields, type Problem } from '../model';
 import type { NameReader } from '../nameReader';
+import { normalizePlateSize } from '../plateRows';
 import { isTypicalQuantity } from '../values';
 import { findName, type NameSpan } from './findName';
 import { pairNumbers } from './pairNumbers';
@@ -118,7 +119,7 @@ function isCleanLine({ nameReading, lengthText, splitProblems }: LineFields): bo
 /** Splits free text such as "3x IPE 200 6000 S235" into fields: one set for each length that it names. */
 export function splitNote(text: string, names: NameReader): LineFields[] {
   if (text.length > LIST_LIMITS.maxNoteLength) return [{ ...EMPTY_FIELDS, designation: text }];
-  const note = normalizeTypography(text.replace(/º/g, '°')).replace(LINE_PREFIX, '');
+  const note = normalizePlateSize(normalizeTypography(text.replace(/º/g, '°')).replace(LINE_PREFIX, ''));
   const lines = splitMarkedNote(note, names);
   if (lines.every(isCleanLine)) return lines;
   // A chat message can name several profiles in one sentence, and "koker 100x 50x4" is a size, not 100 pieces.

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../ui';
+import { createStyles } from './theme';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const styles = useStyles();

@@ -1,4 +1,0 @@
-/** Lets the screen draw before synchronous work continues. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
