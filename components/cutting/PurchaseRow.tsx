@@ -11,7 +11,7 @@ import {
 import { formatProfileName, getProfile, listProfileQualifiers } from '@/lib/profiles';
 import { computeLineMassKg } from '@/lib/projects';
 import { SectionThumbnail } from '../library/ProfileRow';
-import { ListRow, Text } from '../ui';
+import { ListRow, Text, useIsWide } from '../ui';
 
 type PurchaseRowProps = {
   profilePlan: ProfilePlan;
@@ -28,6 +28,7 @@ export const PurchaseRow = memo(function PurchaseRow({
 }: PurchaseRowProps): ReactElement {
   const locale = useLocale();
   const { translate, formatter } = locale;
+  const isWide = useIsWide();
   const profile = getProfile(profilePlan.profileId);
   const barTexts = listBarsToBuy(profilePlan).map(
     (bars) => `${formatLengths(bars, locale)} · ${formatter.formatQuantity(computeLineMassKg(bars), 'kg')}`,
@@ -37,7 +38,7 @@ export const PurchaseRow = memo(function PurchaseRow({
   return (
     <ListRow
       testID="purchase-row"
-      hasChevron
+      hasChevron={isWide}
       leading={<SectionThumbnail profile={profile} />}
       title={formatProfileName(profile, translate)}
       subtitle={[profilePlan.gradeCode, ...listProfileQualifiers(profile, translate)].join(' · ')}

@@ -30,9 +30,10 @@ function SearchProgress({ budgetMs, onStop }: { budgetMs: number; onStop: () => 
 type SearchStatusProps = { plan: ProjectPlan; totals: PlanTotals; search?: PlanSearch };
 
 /** How good the plan is, or the progress of the search for a better one. */
-export function SearchStatus({ plan, totals, search }: SearchStatusProps): ReactElement {
+export function SearchStatus({ plan, totals, search }: SearchStatusProps): ReactElement | null {
   const { translate, formatter } = useLocale();
   if (search?.budgetMs) return <SearchProgress budgetMs={search.budgetMs} onStop={search.stop} />;
+  if (plan.profiles.every((profile) => profile.bars.length === 0)) return null;
 
   const isProven = plan.profiles.every((profile) => profile.provenOptimal);
   const gapMm = totals.newStockMm - totals.lowerBoundMm;

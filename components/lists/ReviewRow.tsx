@@ -43,7 +43,7 @@ function LineContent({ row, isPlate }: { row: RowReading; isPlate: boolean }): R
   const details = [
     truncateSourceText(mark),
     row.isGradeAssumed ? translate('lists.assumedGrade', { grade: gradeCode ?? '' }) : gradeCode,
-    ...(profile ? listProfileQualifiers(profile, translate) : []),
+    ...(profile && !isPlate ? listProfileQualifiers(profile, translate) : []),
     row.isQuantityAssumed ? translate('lists.assumedQuantity') : null,
   ].filter(Boolean);
   return (
