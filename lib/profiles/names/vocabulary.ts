@@ -110,8 +110,8 @@ const ENTRIES: (Meaning & { words?: string; metricWords?: string })[] = [
   { families: ROUNDS, words: 'rod rb', metricWords: 'varilla' },
   {
     families: FLATS,
-    words: 'flat fl flt fb pl plt strip',
-    metricWords: 'bl plat platte flach band meplat pletina platina llanta',
+    words: 'flat fl flt fb pl plt plate strip',
+    metricWords: 'bl blech plaat tole chapa plat platte flach band meplat pletina platina llanta',
   },
   { families: ['HEX'], metricWords: 'sw hex hexagon hexagonal zeskant sechskant hexagone hexagono' },
   {

@@ -18,6 +18,11 @@ test.each([
   '6x Bl 25x320x340',
   '6x pl 320x25x340',
   '6x PL 340x320x25',
+  '6x Blech 25x320x340',
+  '6x plaat 340x320x25',
+  '6x tôle 320x25 L=340',
+  '6x chapa 320x25 L=340',
+  '6x plate 340x320x25',
 ])('%j becomes six plates of 340 × 320 × 25 mm', async (text) => {
   const store = await createTestStore();
   const project = await addList(store, TARGET, summarizeText(text), 'Plate');
