@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useFavourite, useRecordRecentProfile } from '@/hooks/library/useProfileBookmarks';
@@ -20,7 +20,10 @@ export function ProfileScreen({ profile }: { profile: Profile }): ReactElement {
   const addSheet = useSheet<Profile>();
   // Only the size that was opened counts as recent, not each one that the user steps past.
   const [openedProfileId] = useState(profile.id);
-  useRecordRecentProfile(openedProfileId);
+  const recordRecent = useRecordRecentProfile();
+  useEffect(() => {
+    recordRecent(openedProfileId);
+  }, [recordRecent, openedProfileId]);
   const { previous, next } = findAdjacentSizes(profile);
   const showSize = (size?: Profile): void => router.setParams({ profileId: size?.id });
 

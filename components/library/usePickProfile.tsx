@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useShowDialog } from '@/contexts/DialogContext';
 import { useLocale } from '@/contexts/SettingsContext';
+import { useRecordRecentProfile } from '@/hooks/library/useProfileBookmarks';
 import type { Profile } from '@/lib/profiles';
 import { Button, SPACE, Text } from '../ui';
 import { ProfileSearch } from './ProfileSearch';
@@ -27,7 +28,12 @@ function ProfilePicker({ onClose }: { onClose: (profile?: Profile) => void }): R
 /** Opens the profile search in a dialog. Resolves to undefined if it is dismissed. */
 export function usePickProfile(): () => Promise<Profile | undefined> {
   const showDialog = useShowDialog();
-  return () => showDialog<Profile>((close) => <ProfilePicker onClose={close} />);
+  const recordRecent = useRecordRecentProfile();
+  return async () => {
+    const profile = await showDialog<Profile>((close) => <ProfilePicker onClose={close} />);
+    if (profile) recordRecent(profile.id);
+    return profile;
+  };
 }
 
 const styles = StyleSheet.create({ padded: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md } });

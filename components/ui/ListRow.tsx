@@ -143,6 +143,6 @@ const useStyles = createStyles((colors) => ({
   values: { maxWidth: '50%' },
   value: { textAlign: 'right' },
   valueRow: { minHeight: 42, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  symbol: { minWidth: 28 },
+  symbol: { minWidth: 28, flexShrink: 0 },
   switchRow: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
 }));

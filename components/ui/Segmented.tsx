@@ -13,6 +13,10 @@ export type ChoiceProps<Value> = {
   onChange: (value: Value) => void;
 };
 
+function canBreak({ label }: Option<unknown>): boolean {
+  return label.includes(' ');
+}
+
 /** A choice between two to four short options. */
 export function Segmented<Value>({
   label,
@@ -29,8 +33,12 @@ export function Segmented<Value>({
           {label}
         </Text>
       )}
-      <View role="radiogroup" aria-label={label} style={styles.group}>
-        {options.map((option, index) => {
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.group, options.some(canBreak) ? null : styles.wrapping]}
+      >
+        {options.map((option) => {
           const isChecked = option.value === value;
           return (
             <Touchable
@@ -38,7 +46,7 @@ export function Segmented<Value>({
               role="radio"
               aria-checked={isChecked}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, index > 0 ? styles.divided : null, isChecked ? styles.checked : null]}
+              style={[styles.segment, canBreak(option) ? styles.shrinking : null, isChecked ? styles.checked : null]}
             >
               <Text variant="label" color={isChecked ? 'surface' : 'text'} style={styles.label}>
                 {option.label}
@@ -54,7 +62,8 @@ export function Segmented<Value>({
 const useStyles = createStyles((colors) => ({
   group: {
     flexDirection: 'row',
-    backgroundColor: colors.surface,
+    gap: 1,
+    backgroundColor: colors.divider,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS,
@@ -62,14 +71,16 @@ const useStyles = createStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    backgroundColor: colors.surface,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
-  divided: { borderLeftWidth: 1, borderColor: colors.divider },
+  // Where space is short, a label breaks between its words. Single words move to a second row instead.
+  shrinking: { flexShrink: 1 },
+  wrapping: { flexWrap: 'wrap' },
   checked: { backgroundColor: colors.text },
   label: { textAlign: 'center' },
 }));

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useStore } from '@/contexts/StoreContext';
 import {
   loadProfileBookmarks,
@@ -23,10 +22,7 @@ export function useFavourite(profile: Profile): { isFavourite: boolean; toggleFa
   return { isFavourite, toggleFavourite: toggle.run };
 }
 
-export function useRecordRecentProfile(profileId: string): void {
+export function useRecordRecentProfile(): (profileId: string) => void {
   const store = useStore();
-  const { run } = useAction('free', (id: string) => recordRecentProfile(store, id));
-  useEffect(() => {
-    void run(profileId);
-  }, [run, profileId]);
+  return useAction('free', (profileId: string) => recordRecentProfile(store, profileId)).run;
 }

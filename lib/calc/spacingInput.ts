@@ -11,7 +11,6 @@ import {
 
 export const OPENING_MEASUREMENTS = ['horizontal', 'alongRail'] as const;
 export const HEIGHT_MEASUREMENTS = ['plumbClear', 'squareClear', 'plumbOverall'] as const;
-export type HeightMeasurement = (typeof HEIGHT_MEASUREMENTS)[number];
 
 const balusterShape = {
   balusterWidthMm: sizeRule,

@@ -17,8 +17,9 @@ export function LengthField({
   const isImperial = formatter.units === 'imperial';
   const describeReading = (text: string, lengthMm: number): string | undefined => {
     const isPlain = isImperial ? kind === 'size' && !/m/i.test(text) : /^-?\d*([.,]\d{0,2})?$/.test(text.trim());
-    if (isPlain) return undefined;
-    return `= ${kind === 'length' ? formatter.formatLength(lengthMm) : formatter.formatQuantity(lengthMm, 'mm')}`;
+    const reading = kind === 'length' ? formatter.formatLength(lengthMm) : formatter.formatQuantity(lengthMm, 'mm');
+    const repeatsText = reading.replace('"', '') === text.trim().replace('"', '');
+    return isPlain || repeatsText ? undefined : `= ${reading}`;
   };
   return (
     <NumberField

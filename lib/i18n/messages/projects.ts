@@ -135,7 +135,7 @@ export const projects = {
   open: { en: 'Open', nl: 'Openen', de: 'Öffnen', fr: 'Ouvrir', es: 'Abrir' },
   endCuts: {
     en: 'End cuts',
-    nl: 'Zaagsneden',
+    nl: 'Zaaghoeken',
     de: 'Endschnitte',
     fr: 'Coupes d’extrémité',
     es: 'Cortes de los extremos',

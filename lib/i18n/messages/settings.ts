@@ -4,7 +4,7 @@ export const settings = {
   measuring: { en: 'Measuring', nl: 'Meten', de: 'Maße', fr: 'Mesures', es: 'Medidas' },
   units: { en: 'Units', nl: 'Eenheden', de: 'Einheiten', fr: 'Unités', es: 'Unidades' },
   metric: { en: 'Metric', nl: 'Metrisch', de: 'Metrisch', fr: 'Métriques', es: 'Métricas' },
-  imperial: { en: 'Imperial', nl: 'Imperiaal', de: 'Zoll', fr: 'Impériales', es: 'Imperiales' },
+  imperial: { en: 'Imperial', nl: 'Inches', de: 'Zoll', fr: 'Impériales', es: 'Imperiales' },
   sizing: { en: 'Sizing', nl: 'Maatvoering', de: 'Profilreihe', fr: 'Gamme de profilés', es: 'Serie de perfiles' },
   EN: { en: 'European', nl: 'Europees', de: 'Europäisch', fr: 'Européenne', es: 'Europea' },
   US: { en: 'American', nl: 'Amerikaans', de: 'Amerikanisch', fr: 'Américaine', es: 'Americana' },

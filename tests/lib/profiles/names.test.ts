@@ -1,9 +1,9 @@
 import { extractGradeText, getProfile, readGrade, readProfileName, searchProfiles } from '@/lib/profiles';
-import heldOutNames from '../../fixtures/heldOutNames.json';
+import tradeNames from '../../fixtures/tradeNames.json';
 
 test('each name of the second set finds its profile first', () => {
-  expect(heldOutNames.map(({ typed }) => ({ typed, designation: searchProfiles(typed)[0]?.designation }))).toEqual(
-    heldOutNames,
+  expect(tradeNames.map(({ typed }) => ({ typed, designation: searchProfiles(typed)[0]?.designation }))).toEqual(
+    tradeNames,
   );
 });
 
