@@ -34,7 +34,6 @@ export function ImportScreen({ contents }: { contents?: ProjectContents }): Reac
       }
       isSourceUnsaved={text.trim() !== ''}
       onChangeSource={listImport.clear}
-      canAddPlates
       saveLines={(target, lines, plateLines) =>
         addList(store, target, { lines, plateLines }, translate('plates.plate'))
       }

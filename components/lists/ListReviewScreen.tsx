@@ -50,8 +50,6 @@ export type ListReviewScreenProps = Pick<ScreenProps, 'title' | 'subtitle'> & {
   isSourceUnsaved?: boolean;
   /** Adds a button that returns to the source. It asks first if corrections would be lost. */
   onChangeSource?: () => void;
-  /** Without it, `plateLines` is always empty and plate rows stay flat bar. */
-  canAddPlates?: boolean;
   /** Stores the lines, all or nothing. It runs as a paid action. */
   saveLines: (target: ProjectTarget, lines: LineInput[], plateLines: LineInput[]) => Promise<Project>;
 };
@@ -86,7 +84,6 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
     defaultProjectName = '',
     wrapContent,
     isSourceUnsaved = false,
-    canAddPlates = false,
     onChangeSource,
     saveLines,
   } = props;
@@ -95,7 +92,7 @@ export function ListReviewScreen(props: ListReviewScreenProps): ReactElement {
   const { showToast } = useToast();
   const isWide = useIsWide();
   const list = useRef<FlashListRef<number>>(null);
-  const review = useListReview(rows, canAddPlates);
+  const review = useListReview(rows);
   const { lines, plateLines, problemIndexes } = review.summary;
   const lineCount = lines.length + plateLines.length;
   const [firstProblemIndex] = problemIndexes;

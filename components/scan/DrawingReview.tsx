@@ -3,8 +3,9 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useStore } from '@/contexts/StoreContext';
 import { useProjects } from '@/hooks/projects/useProjects';
+import { addList } from '@/lib/lists/addList';
 import { createScannedRows } from '@/lib/lists/scannedRows';
-import { addLines, type LineInput, type Project, type ProjectTarget } from '@/lib/projects';
+import type { LineInput, Project, ProjectTarget } from '@/lib/projects';
 import { completeScanJob, type ScanJob } from '@/lib/scan';
 import { ListReviewScreen } from '../lists/ListReviewScreen';
 import { QueryScreen } from '../ui';
@@ -17,8 +18,10 @@ export function DrawingReview({ job }: { job: ScanJob }): ReactElement {
   const { files } = useServices();
   const { translate } = useLocale();
   const rows = useMemo(() => createScannedRows(job.lines), [job.lines]);
-  const saveLines = (target: ProjectTarget, lines: LineInput[]): Promise<Project> =>
-    completeScanJob(outerStore, files, job, (store) => addLines(store, target, lines));
+  const saveLines = (target: ProjectTarget, lines: LineInput[], plateLines: LineInput[]): Promise<Project> =>
+    completeScanJob(outerStore, files, job, (store) =>
+      addList(store, target, { lines, plateLines }, translate('plates.plate')),
+    );
   const title = translate('scan.drawing');
   return (
     <QueryScreen title={title} query={useProjects()}>

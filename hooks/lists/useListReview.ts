@@ -31,11 +31,11 @@ export type ListReview = {
   excludeRows: (indexes: number[]) => void;
 };
 
-export function useListReview(sourceRows: SourceRow[], canAddPlates: boolean): ListReview {
+export function useListReview(sourceRows: SourceRow[]): ListReview {
   const { units } = useSettings();
   const [bareUnit, setBareUnit] = useState<LengthUnit>(units === 'imperial' ? 'in' : 'mm');
   const [corrections, setCorrections] = useState<Corrections>(new Map());
-  const [separatesPlates, setSeparatesPlates] = useState(canAddPlates);
+  const [separatesPlates, setSeparatesPlates] = useState(true);
   const readings = useMemo(() => sourceRows.map((row) => readRow(row, bareUnit)), [sourceRows, bareUnit]);
   const rows = useMemo(
     () => readings.map((row, index) => applyCorrection(row, corrections.get(index), bareUnit)),
@@ -50,7 +50,7 @@ export function useListReview(sourceRows: SourceRow[], canAddPlates: boolean): L
     hasBareLengths: readings.some(({ hasBareLength, skipReason }) => hasBareLength && !skipReason),
     bareUnit,
     setBareUnit,
-    hasPlateRows: canAddPlates && rows.some(isPlateRow),
+    hasPlateRows: rows.some(isPlateRow),
     separatesPlates,
     setSeparatesPlates,
     correctRow: (index, line, appliesToSimilarRows) => {
