@@ -7,7 +7,8 @@ import { isNumberCell } from './tables/inferColumns';
 const DELIMITERS = ['\t', ';', '|', ','];
 const LINE_BREAK = /\r\n?|[\n\u2028\u2029]/;
 const CONTENT = /[^\s;,|]/;
-const LAST_CONTENT = /[^\s;,|][\s;,|]*$/;
+/** Greedy, so it searches back from the end. */
+const UP_TO_LAST_CONTENT = /^[^]*[^\s;,|]/;
 const SAMPLE_LINE_COUNT = 30;
 const MAX_SAMPLE_LINE_LENGTH = 2000;
 
@@ -46,7 +47,7 @@ export function parseListText(rawText: string): string[][] {
   assertListSize(rawText.length);
   const { maxRowCount, maxRowNumber } = LIST_LIMITS;
   // Excel can append a million rows of bare delimiters.
-  const text = rawText.slice(0, rawText.search(LAST_CONTENT) + 1);
+  const text = UP_TO_LAST_CONTENT.exec(rawText)?.[0] ?? '';
   const lines = text.split(LINE_BREAK, maxRowNumber + 1);
   assertLineCount(lines.length, maxRowNumber);
   const filledLines = lines.filter((line) => CONTENT.test(line));
