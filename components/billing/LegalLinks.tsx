@@ -16,7 +16,7 @@ export function LegalLinks({ onNavigate }: { onNavigate?: () => void }): ReactEl
     router.navigate('/privacy');
   };
   return (
-    <Row>
+    <Row minCellWidth={200}>
       <Button variant="quiet" label={translate('billing.termsOfUse')} onPress={openTerms.run} />
       <Button variant="quiet" label={translate('privacy.title')} onPress={openPrivacyNotice} />
     </Row>

@@ -141,7 +141,7 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
   },
   multiline: {
-    minHeight: 96,
+    minHeight: 116,
     maxHeight: 280,
     paddingVertical: SPACE.md,
     fontFamily: FONTS.regular,
