@@ -1,4 +1,4 @@
-import { ORDERING_ACTIONS, SCAN_ACTIONS } from './lockedActions/ordering';
+import { OPEN_SCAN_ACTIONS, ORDERING_ACTIONS, SCAN_ACTIONS } from './lockedActions/ordering';
 import { CUTTING_ACTIONS, PROJECT_ACTIONS } from './lockedActions/projects';
 import { PLATE_ACTIONS, TOOL_ACTIONS } from './lockedActions/tools';
 import { listBackupRecords, saveBackup } from './support/backup';
@@ -10,6 +10,7 @@ const ACTIONS_BY_AREA = {
   cutting: CUTTING_ACTIONS,
   ordering: ORDERING_ACTIONS,
   scan: SCAN_ACTIONS,
+  'open scan': OPEN_SCAN_ACTIONS,
   tool: TOOL_ACTIONS,
   plate: PLATE_ACTIONS,
 };
@@ -22,14 +23,25 @@ async function dumpWork(app) {
   );
 }
 
+async function resolvePaths(app, declaredActions) {
+  const actions = [];
+  for (const { path, ...action } of declaredActions) {
+    if (typeof path === 'function') await path(app);
+    actions.push({ ...action, path: typeof path === 'function' ? app.page.url() : path });
+  }
+  return actions;
+}
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 // Tall enough for a virtual list to render every row.
 test.use({ viewport: { width: 390, height: 1400 } });
 
-for (const [area, actions] of Object.entries(ACTIONS_BY_AREA)) {
+for (const [area, declaredActions] of Object.entries(ACTIONS_BY_AREA)) {
   test(`every ${area} action is locked on day 31, and works after the purchase is restored`, async ({ app }) => {
     test.slow();
     await app.open();
     await app.loadSampleWorkshop();
+    const actions = await resolvePaths(app, declaredActions);
     await setDay(app, 31);
     await triggerStoreEvent(app, 'Buy on other device');
     const workBefore = await dumpWork(app);

@@ -6,8 +6,8 @@ type Step = (app: AppDriver) => Promise<unknown>;
 
 export type LockedAction = {
   name: string;
-  /** The link that opens the app. */
-  path: string;
+  /** The link that opens the app, or steps during the trial that end on the screen to link to. */
+  path: string | Step;
   /** Ends with the press that opens the paywall. */
   start: Step;
   expectDone: Step;

@@ -1,3 +1,4 @@
+import { scanFirstPhoto, scanPhoto, setScanMode } from '../support/scan';
 import {
   answerDialog,
   chainSteps,
@@ -69,6 +70,12 @@ export const ORDERING_ACTIONS: LockedAction[] = [
     expectDone: (app) => app.getButton('Status: Closed').waitFor(),
   },
   {
+    name: 'copy the mail text',
+    path: '/requests',
+    start: chainSteps(FIRST_QUOTE, 'More actions', answerDialog('Copy mail text')),
+    expectDone: expectText('Copied'),
+  },
+  {
     name: 'save a supplier',
     path: '/suppliers',
     start: chainSteps(/^Muster Stahl/, fillFields({ Name: 'Acme Steel' }), 'Save'),
@@ -102,5 +109,29 @@ export const SCAN_ACTIONS: LockedAction[] = [
     path: '/projects',
     start: chainSteps(openDeliveryCheck, 'Tick off by hand', 'Tick all', 'Save delivery'),
     expectDone: expectText('Everything was delivered as ordered.'),
+  },
+];
+
+const openCapture = chainSteps((app) => app.open('/projects'), openProject('Stair railing'), 'Scan drawing');
+
+/** Scans that were made during the trial. */
+export const OPEN_SCAN_ACTIONS: LockedAction[] = [
+  {
+    name: 'add scanned lines',
+    path: chainSteps(openCapture, scanFirstPhoto, expectText('Check 1 line')),
+    start: chainSteps('Check 1 line', 'Save', 'Add 4 lines'),
+    expectDone: (app) => app.getByTestId('line-row').nth(6).waitFor(),
+  },
+  {
+    name: 'retry a scan',
+    path: chainSteps(
+      openCapture,
+      (app) => setScanMode(app, 'fail'),
+      scanPhoto,
+      (app) => app.getButton('Try again').waitFor(),
+      (app) => setScanMode(app, 'succeed'),
+    ),
+    start: chainSteps('Try again'),
+    expectDone: expectText('Check 1 line'),
   },
 ];

@@ -57,6 +57,16 @@ export const PLATE_ACTIONS: LockedAction[] = [
     expectDone: expectText('Get a price online'),
   },
   {
+    name: 'get a price online',
+    path: chainSteps(
+      (app) => app.open('/tools/plate'),
+      exportPlate('Save and ask for a price'),
+      expectText('Get a price online'),
+    ),
+    start: chainSteps(/^Get a price online/),
+    expectDone: chainSteps(answerDialog(/^Fractory/), expectOutboxFile('share', 'dxf')),
+  },
+  {
     name: 'save a plate',
     path: '/tools/plate',
     start: chainSteps('Save', fillFields({ 'Plate name': 'Shim' }), 'Save'),
