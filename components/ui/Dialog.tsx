@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useDialogHost } from '@/contexts/DialogContext';
 import { Text } from './Text';
@@ -16,7 +16,8 @@ export function DialogHost(): ReactElement {
     <Modal
       aria-label="Stalo"
       isVisible={isVisible}
-      onBackdropPress={dismiss}
+      // The built-in backdrop reads element.ref, which React 19 reports as an error.
+      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.backdrop} />}
       onBackButtonPress={dismiss}
       onModalHide={handleHidden}
       animationIn="fadeIn"
@@ -56,6 +57,7 @@ export function DialogBody({ title, message, children, buttons }: DialogBodyProp
 }
 
 const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   modal: { margin: SPACE.lg, alignItems: 'center' },
   dialog: {
     width: '100%',
