@@ -5,7 +5,7 @@ import { createRequestDocument } from '@/lib/requests/documents';
 import { DocumentPreview } from '../documents/DocumentPreview';
 
 export function RequestPreview({ content }: { content: RequestContent }): ReactElement {
-  const logoDataUri = useLogoDataUri();
+  const logoDataUri = useLogoDataUri(content.logoPath);
   const document = useMemo(() => createRequestDocument(content, logoDataUri), [content, logoDataUri]);
   return <DocumentPreview document={document} />;
 }

@@ -11,8 +11,10 @@ export function useCompany(): UseQueryResult<Company> {
   return useStoreQuery(['company'], loadCompany);
 }
 
-export function useLogoDataUri(): string | undefined {
+export function useLogoDataUri(issuedLogoPath?: string | null): string | undefined {
   const { files } = useServices();
-  const query = useStoreQuery(['companyLogo'], async (store) => ({ dataUri: await loadLogoDataUri(store, files) }));
+  const query = useStoreQuery(['logo', { issuedLogoPath }], async (store) => ({
+    dataUri: await loadLogoDataUri(store, files, issuedLogoPath),
+  }));
   return query.data?.dataUri;
 }

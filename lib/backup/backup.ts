@@ -29,8 +29,8 @@ export class BackupRefusedError extends Error {
   }
 }
 
-export function listReferencedPaths({ company }: Pick<BackupRows, 'company'>): string[] {
-  return company.flatMap(({ logoPath }) => logoPath ?? []);
+export function listReferencedPaths({ company, request }: BackupRows): string[] {
+  return [...new Set([...company, ...request].flatMap(({ logoPath }) => logoPath ?? []))];
 }
 
 export function countRows(rows: Record<string, unknown[]>): number {

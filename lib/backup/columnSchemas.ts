@@ -31,6 +31,7 @@ type ColumnSchemas<Row> = { [Column in keyof Row]-?: z.ZodMiniType<Row[Column]> 
 
 const { lengthMm, quantity, mark, endCuts } = lineInputSchema.shape;
 const { angleDeg, side } = endCuts.def.items[0].shape;
+const logoPath = z.nullable(text.check(z.regex(new RegExp(`^${LOGO_DIRECTORY}/[a-z\\d-]{1,64}\\.png$`))));
 const requestKind = z.enum(['quote', 'order']);
 
 /** A new table or column does not compile until it is listed here. */
@@ -108,7 +109,7 @@ export const COLUMN_SCHEMAS: { [Table in BackupTable]: ColumnSchemas<BackupRow<T
   company: {
     id: z.literal(1),
     ...companySchema.shape,
-    logoPath: z.nullable(text.check(z.regex(new RegExp(`^${LOGO_DIRECTORY}/[a-z\\d-]{1,64}\\.png$`)))),
+    logoPath,
   },
   supplier: { id, ...supplierDetailsSchema.shape },
   request: {
@@ -126,6 +127,7 @@ export const COLUMN_SCHEMAS: { [Table in BackupTable]: ColumnSchemas<BackupRow<T
     priceAmount: z.nullable(positiveNumber),
     priceCurrencyCode: z.nullable(z.enum(CURRENCY_CODES)),
     listChecksum: z.nullable(z.int()),
+    logoPath,
     supplierJson: createJsonSchema(supplierSchema),
     companyJson: createJsonSchema(companySchema),
     termsJson: createJsonSchema(requestTermsSchema),

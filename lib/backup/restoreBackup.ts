@@ -1,6 +1,6 @@
 import { runTransaction, type Store } from '../db';
 import type { FileStorage, PickedFile } from '../services';
-import { LOGO_DIRECTORY } from '../suppliers/company';
+import { deleteUnusedLogos } from '../suppliers/company';
 import { type Backup, BackupRefusedError, listReferencedPaths, MAX_BACKUP_BYTES } from './backup';
 import { listRestorePoints, type RestorePoint } from './backupState';
 import { collectBackup } from './createBackup';
@@ -51,15 +51,12 @@ async function saveRestorePoint(
   await db.deleteFrom('restorePoint').where('sequence', 'not in', newest).execute();
 }
 
-/** A restore point embeds its logo, so it needs no file but its own. */
+/** A restore point embeds its logos, so it needs no file but its own. */
 async function deleteUnreferencedFiles(store: Store, fileStorage: FileStorage): Promise<void> {
-  const company = await store.db.selectFrom('company').selectAll().execute();
+  await deleteUnusedLogos(store, fileStorage);
   const restorePoints = await listRestorePoints(store);
-  const referencedPaths = [...listReferencedPaths({ company }), ...restorePoints.map(({ filePath }) => filePath)];
-  for (const directory of [LOGO_DIRECTORY, RESTORE_POINT_DIRECTORY]) {
-    for (const path of await fileStorage.list(directory)) {
-      if (!referencedPaths.includes(path)) await fileStorage.remove(path);
-    }
+  for (const path of await fileStorage.list(RESTORE_POINT_DIRECTORY)) {
+    if (!restorePoints.some(({ filePath }) => filePath === path)) await fileStorage.remove(path);
   }
 }
 

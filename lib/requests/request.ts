@@ -41,11 +41,14 @@ export type RequestSummary = Required<Omit<RequestInput, keyof RequestItems | 't
   pieceCount: number;
 };
 
-/** Holds its own copy of the items, supplier and company, so it outlives changes to them. */
-export type SupplierRequest = RequestSummary & RequestItems & { terms: RequestTerms; company: Company };
+/** Holds its own copy of the items, supplier, company and logo, so it outlives changes to them. */
+export type SupplierRequest = RequestSummary &
+  RequestItems & { terms: RequestTerms; company: Company; logoPath: string | null };
 
 /** All that a document needs. The preview has it before anything is stored. */
-export type RequestContent = RequestInput & Pick<SupplierRequest, 'reference' | 'issuedAtMs' | 'company'>;
+export type RequestContent = RequestInput &
+  Pick<SupplierRequest, 'reference' | 'issuedAtMs' | 'company'> &
+  Partial<Pick<SupplierRequest, 'logoPath'>>;
 
 /** The request was made from one plate, so its `title` names that plate and not a project. */
 export function isSinglePlateRequest({ listChecksum = null, lines }: RequestInput): boolean {

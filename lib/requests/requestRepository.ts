@@ -2,7 +2,7 @@ import { runTransaction, type Store } from '../db/store';
 import type { RequestRow } from '../db/tables/requests';
 import { UserError } from '../i18n';
 import type { SavedPlate } from '../plates/savedPlate';
-import { type Company, findSupplier, loadCompany, type Supplier } from '../suppliers';
+import { type Company, findLogoPath, findSupplier, loadCompany, type Supplier } from '../suppliers';
 import { type RequestLine, serializeLines, sumItems } from './items';
 import { allocateReference } from './references';
 import {
@@ -46,9 +46,17 @@ function toPriceColumns(price: Price | null): Pick<RequestRow, 'priceAmount' | '
   return { priceAmount: amount, priceCurrencyCode: currencyCode };
 }
 
-function toRequest({ companyJson, termsJson, linesJson, platesJson, ...columns }: RequestRow): SupplierRequest {
+function toRequest({
+  logoPath,
+  companyJson,
+  termsJson,
+  linesJson,
+  platesJson,
+  ...columns
+}: RequestRow): SupplierRequest {
   return {
     ...toSummary(columns),
+    logoPath,
     company: JSON.parse(companyJson) as Company,
     terms: JSON.parse(termsJson) as RequestTerms,
     lines: JSON.parse(linesJson) as RequestLine[],
@@ -109,6 +117,7 @@ async function createDraftRow(
     status: 'draft',
     issuedAtMs: store.getTimeMs(),
     supplierJson: JSON.stringify(input.supplier),
+    logoPath: await findLogoPath(store),
     companyJson: JSON.stringify(await loadCompany(store)),
     termsJson: JSON.stringify(requestTermsSchema.parse(input.terms)),
     linesJson: serializeLines(input.lines),

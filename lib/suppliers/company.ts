@@ -36,7 +36,7 @@ async function upsertCompany({ db }: Store, changes: Partial<CompanyRow>): Promi
     .execute();
 }
 
-async function findLogoPath({ db }: Store): Promise<string | null> {
+export async function findLogoPath({ db }: Store): Promise<string | null> {
   return (await db.selectFrom('company').select('logoPath').executeTakeFirst())?.logoPath ?? null;
 }
 
@@ -49,17 +49,32 @@ export async function saveCompany(store: Store, company: Company): Promise<void>
   await upsertCompany(store, companySchema.parse(company));
 }
 
-/** Resolves to undefined if there is no logo or its file is missing. */
-export async function loadLogoDataUri(store: Store, files: FileStorage): Promise<string | undefined> {
-  const logoPath = await findLogoPath(store);
+/** The company's logo, or the one that a request was issued with. Undefined if there is none or its file is missing. */
+export async function loadLogoDataUri(
+  store: Store,
+  files: FileStorage,
+  issuedLogoPath?: string | null,
+): Promise<string | undefined> {
+  const logoPath = issuedLogoPath === undefined ? await findLogoPath(store) : issuedLogoPath;
   const bytes = logoPath === null ? null : await files.read(logoPath);
   return bytes ? `data:image/png;base64,${toBase64(bytes)}` : undefined;
 }
 
+/** An earlier logo stays for as long as a request shows it. */
+export async function deleteUnusedLogos({ db }: Store, files: FileStorage): Promise<void> {
+  const rows = await db
+    .selectFrom('company')
+    .select('logoPath')
+    .union(db.selectFrom('request').select('logoPath'))
+    .execute();
+  for (const path of await files.list(LOGO_DIRECTORY)) {
+    if (!rows.some(({ logoPath }) => logoPath === path)) await files.remove(path);
+  }
+}
+
 async function replaceLogoPath(store: Store, files: FileStorage, logoPath: string | null): Promise<void> {
-  const previousPath = await findLogoPath(store);
   await upsertCompany(store, { logoPath });
-  if (previousPath !== null) await files.remove(previousPath);
+  await deleteUnusedLogos(store, files);
 }
 
 /** `pngBytes` are encoded with `LOGO_IMAGE_OPTIONS`. */

@@ -40,6 +40,7 @@ export const CREATE_REQUESTS: string[] = [
     listChecksum integer,
     priceAmount real check (priceAmount > 0),
     priceCurrencyCode text,
+    logoPath text,
     supplierJson text not null check (json_valid(supplierJson)),
     companyJson text not null check (json_valid(companyJson)),
     termsJson text not null check (json_valid(termsJson)),

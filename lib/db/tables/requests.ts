@@ -37,6 +37,7 @@ export type RequestRow = {
   listChecksum: number | null;
   priceAmount: number | null;
   priceCurrencyCode: string | null;
+  logoPath: string | null;
   supplierJson: string;
   companyJson: string;
   termsJson: string;

@@ -45,7 +45,7 @@ export async function createRequestPdf(
   { files, printer }: DeviceServices,
   request: RequestContent,
 ): Promise<OutgoingFile> {
-  const document = createRequestDocument(request, await loadLogoDataUri(store, files));
+  const document = createRequestDocument(request, await loadLogoDataUri(store, files, request.logoPath));
   return createDocumentPdf(printer, document, [request.reference, request.company.name]);
 }
 

@@ -10,10 +10,12 @@ import {
 } from '@/lib/backup';
 import { loadEntitlement } from '@/lib/billing';
 import { createProject } from '@/lib/projects';
-import { peekReference } from '@/lib/requests';
+import { findRequest, listRequests, peekReference } from '@/lib/requests';
+import { createRequestPdf } from '@/lib/requests/documents';
 import { loadLogoDataUri, saveLogo } from '@/lib/suppliers';
 import { createTestStore, expectAtomic } from '../../support/database';
 import { createProjectWithLines } from '../../support/projects';
+import { createTestDeviceServices } from '../../support/services/device';
 import { createInstallation, createWorkshop } from '../../support/workshop';
 import {
   createBackupBytes,
@@ -54,6 +56,19 @@ test("a restore replaces every row with the backup's", async () => {
   const target = await createSmallWorkshop();
   await restoreBytes(target, workshopBytes);
   expect(dumpUserRows(target)).toEqual(dumpUserRows(workshop));
+});
+
+test("a request's PDF is the same after a change of logo and a restore", async () => {
+  const renderFirstRequest = async ({ store, files }) => {
+    const request = await findRequest(store, (await listRequests(store))[0].id);
+    const { bytes } = await createRequestPdf(store, { ...createTestDeviceServices(), files }, request);
+    return Buffer.from(bytes).toString();
+  };
+  const [source, target] = [await createWorkshop(), await createInstallation()];
+  const originalPdf = await renderFirstRequest(source);
+  await saveLogo(source.store, source.files, new Uint8Array([4]));
+  await restoreBytes(target, await createBackupBytes(source));
+  expect(await renderFirstRequest(target)).toBe(originalPdf);
 });
 
 test("a restore replaces the logo file with the backup's", async () => {

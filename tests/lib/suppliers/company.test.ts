@@ -1,6 +1,7 @@
 import { deleteLogo, loadCompany, loadLogoDataUri, LOGO_DIRECTORY, saveCompany, saveLogo } from '@/lib/suppliers';
 import { createTestStorage, createTestStore } from '../../support/database';
 import { TEST_COMPANY } from '../../support/requests';
+import { createTestRequest } from '../../support/requests';
 import { createTestFiles } from '../../support/services/device';
 
 const LOGO_BYTES = new Uint8Array([1, 2, 3]);
@@ -32,6 +33,12 @@ test('deleting the logo keeps the details', async () => {
 test("a new logo removes the old one's file", async () => {
   await saveLogo(store, files, new Uint8Array([4]));
   expect(await files.list(LOGO_DIRECTORY)).toHaveLength(1);
+});
+
+test('a request keeps the logo that it was issued with', async () => {
+  const request = await createTestRequest(store, {});
+  await saveLogo(store, files, new Uint8Array([4]));
+  expect(await loadLogoDataUri(store, files, request.logoPath)).toBe(LOGO_DATA_URI);
 });
 
 test('a failed write keeps the old logo', async () => {
