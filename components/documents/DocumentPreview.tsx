@@ -29,7 +29,6 @@ export function DocumentPreview({ document }: { document: DocumentModel }): Reac
     <View testID="document-preview" style={styles.page}>
       <VirtualList
         testID="preview-list"
-        tabIndex={0}
         data={items}
         getItemType={(item) => item.kind}
         renderItem={renderItem}

@@ -11,6 +11,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useLocale } from '@/contexts/SettingsContext';
 import { useCameraAccess } from '@/hooks/scan/useCameraAccess';
 import { useAction } from '@/hooks/useAction';
+import { UserError } from '@/lib/i18n';
 import type { ProjectContents } from '@/lib/projects';
 import { createPhotoUri, SCAN_IMAGE_OPTIONS, type ScanTarget } from '@/lib/scan';
 import type { Bytes } from '@/lib/services';
@@ -52,7 +53,12 @@ export function CaptureScreen({ title, subtitle, target }: CaptureScreenProps): 
     const image = await images.encode(sourceUri, SCAN_IMAGE_OPTIONS);
     setPhoto({ image, uri: createPhotoUri(image) });
   };
-  const takePhoto = useAction('paid', async () => loadPhoto((await camera.current?.takePictureAsync())?.uri));
+  const takePhoto = useAction('paid', async () => {
+    const picture = await camera.current?.takePictureAsync().catch(() => {
+      throw new UserError('scan.captureFailed');
+    });
+    await loadPhoto(picture?.uri);
+  });
   const choosePhoto = useAction('paid', async () => loadPhoto(await images.pick()));
   const sendPhoto = useSendPhoto(target, () => setPhoto(null));
 

@@ -25,6 +25,7 @@ export function VirtualList<Item>({ data, ...props }: VirtualListProps<Item>): R
   const rows = useMemo(() => (data.length > rowLimit ? data.slice(0, rowLimit) : data), [data, rowLimit]);
   return (
     <FlashList
+      tabIndex={0}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

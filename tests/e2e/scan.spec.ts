@@ -23,6 +23,8 @@ test.describe('with camera permission', () => {
   test.use({ permissions: ['camera'] });
 
   test('a photo is reviewed, corrected and added to the project', async ({ app }) => {
+    // In a browser, expo-camera reports that it is ready before its first frame.
+    await expect(app.page.locator('video')).toHaveJSProperty('readyState', 4);
     await app.press('Take photo');
     await app.press('Scan photo');
     await app.answerDialog('Agree and send');

@@ -101,6 +101,13 @@ export const scan = {
     fr: 'Ouvrir les réglages',
     es: 'Abrir ajustes',
   },
+  captureFailed: {
+    en: 'The camera took no photo. Try again.',
+    nl: 'De camera heeft geen foto gemaakt. Probeer het opnieuw.',
+    de: 'Die Kamera hat kein Foto aufgenommen. Versuchen Sie es erneut.',
+    fr: 'L’appareil n’a pas pris de photo. Réessayez.',
+    es: 'La cámara no ha hecho la foto. Vuelva a intentarlo.',
+  },
   cameraFailedTitle: {
     en: 'The camera does not start',
     nl: 'De camera start niet',
