@@ -1,7 +1,7 @@
 import { runTransaction, type Store } from '../db';
 import type { FileStorage, PickedFile } from '../services';
 import { deleteUnusedLogos } from '../suppliers/company';
-import { type Backup, BackupRefusedError, listReferencedPaths, MAX_BACKUP_BYTES } from './backup';
+import { type Backup, BackupRefusedError, MAX_BACKUP_BYTES } from './backup';
 import { listRestorePoints, type RestorePoint } from './backupState';
 import { collectBackup } from './createBackup';
 import { decodeBackup, encodeBackup } from './fileFormat';

@@ -1,7 +1,6 @@
 import { deleteLogo, loadCompany, loadLogoDataUri, LOGO_DIRECTORY, saveCompany, saveLogo } from '@/lib/suppliers';
 import { createTestStorage, createTestStore } from '../../support/database';
-import { TEST_COMPANY } from '../../support/requests';
-import { createTestRequest } from '../../support/requests';
+import { TEST_COMPANY, createTestRequest } from '../../support/requests';
 import { createTestFiles } from '../../support/services/device';
 
 const LOGO_BYTES = new Uint8Array([1, 2, 3]);
